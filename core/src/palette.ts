@@ -1,0 +1,56 @@
+const light = {
+  page: '#F4F6FA',
+  surface: '#FFFFFF',
+  border: '#E1E7F0',
+  tint: '#E6F0FC',
+  text: '#101A2C',
+  textSoft: '#47546A',
+  textMuted: '#5C687D',
+  link: '#0F5BB8',
+  fill: '#1268CE',
+  fillDeep: '#0C4A9C',
+  onFill: '#FFFFFF',
+  heroFrom: '#1268CE',
+  heroTo: '#0A3272',
+  accent: '#F9922B',
+  onAccent: '#3A1C00',
+  success: '#08693F',
+  successWash: '#E2F5EB',
+  warning: '#8A4A00',
+  warningWash: '#FFF2DC',
+  danger: '#B92424',
+  dangerWash: '#FDEAEA',
+  progress: '#5437C8',
+  progressWash: '#EEEAFD',
+};
+
+export type Palette = typeof light;
+
+const dark: Palette = {
+  page: '#0B1220',
+  surface: '#152036',
+  border: '#283854',
+  tint: '#172D52',
+  text: '#EEF3FB',
+  textSoft: '#BCC8DA',
+  textMuted: '#98A7BE',
+  link: '#86B9FF',
+  fill: '#1F6FD6',
+  fillDeep: '#1557B0',
+  onFill: '#FFFFFF',
+  heroFrom: '#124A94',
+  heroTo: '#0C2148',
+  accent: '#F9922B',
+  onAccent: '#3A1C00',
+  success: '#63D9A3',
+  successWash: '#11352A',
+  warning: '#FFC46E',
+  warningWash: '#3A2A10',
+  danger: '#FF9696',
+  dangerWash: '#3F1A1F',
+  progress: '#BDADFF',
+  progressWash: '#282254',
+};
+
+/** The app, the server's pages and its mail share these. Text on its backgrounds is 4.7:1 or better. */
+export const PALETTES = { light, dark };
