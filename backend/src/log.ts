@@ -1,0 +1,14 @@
+import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import { describeFailure, framesOf } from './http/failures';
+
+export function createLog(level: LevelWithSilent, destination?: DestinationStream): Logger {
+  return pino(
+    {
+      level,
+      serializers: {
+        err: (error: unknown) => ({ cause: describeFailure(error), at: framesOf(error) }),
+      },
+    },
+    destination,
+  );
+}

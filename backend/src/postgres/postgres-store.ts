@@ -1,0 +1,42 @@
+import { run, type Runner } from 'graphile-worker';
+import type { Logger } from 'pino';
+import type { Clock, Store } from '../store/store';
+import { ChangeFeed } from './change-feed';
+import { workerOptions } from './job-queue';
+import { migrate } from './migrate';
+import { createPool, isOutage } from './pool';
+import { tablesOn } from './tables/all-tables';
+import { inTransaction } from './transaction';
+
+const CONNECTIONS = 12;
+
+/** Connects, and brings the database up to this version's schema. */
+export async function openPostgresStore(
+  databaseUrl: string,
+  { clock, log }: { clock: Clock; log: Logger },
+): Promise<Store> {
+  const pool = createPool(databaseUrl, CONNECTIONS, log);
+  const feed = new ChangeFeed(databaseUrl, log);
+  let worker: Runner | undefined;
+
+  await migrate(pool, log);
+  await feed.listen();
+
+  return {
+    ...tablesOn(pool),
+    transaction: (work) => inTransaction({ pool, feed, clock }, work),
+    onChange: (listener) => feed.subscribe(listener),
+    isOutage,
+    async startJobs(handlers) {
+      worker = await run(workerOptions(pool, handlers, log));
+    },
+    async ping() {
+      await pool.query('select 1');
+    },
+    async close() {
+      await worker?.stop();
+      await feed.close();
+      await pool.end();
+    },
+  };
+}

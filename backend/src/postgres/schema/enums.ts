@@ -1,0 +1,28 @@
+import { ROLES } from '@jabita/core/api/accounts';
+import { EVENT_KINDS } from '@jabita/core/api/orders';
+import { PAYMENT_STATES } from '@jabita/core/api/payments';
+import { REFUND_REASONS, REFUND_STATES } from '@jabita/core/api/refunds';
+import { REFERRAL_STATES } from '@jabita/core/api/rewards';
+import { SPEEDS } from '@jabita/core/delivery';
+import { CURRENCIES } from '@jabita/core/money';
+import { MOVERS } from '@jabita/core/order-moves';
+import { ORDER_STATUSES } from '@jabita/core/order-status';
+import { PAYMENT_METHODS } from '@jabita/core/payment-methods';
+import { POINTS_REASONS } from '@jabita/core/points';
+import { APPEARANCES, LANGUAGES } from '@jabita/core/preferences';
+import { pgEnum } from 'drizzle-orm/pg-core';
+
+export const appearance = pgEnum('appearance', APPEARANCES);
+export const currency = pgEnum('currency', CURRENCIES);
+export const eventKind = pgEnum('event_kind', EVENT_KINDS);
+export const language = pgEnum('language', LANGUAGES);
+export const mover = pgEnum('mover', MOVERS);
+export const orderStatus = pgEnum('order_status', ORDER_STATUSES);
+export const paymentMethod = pgEnum('payment_method', PAYMENT_METHODS);
+export const paymentState = pgEnum('payment_state', PAYMENT_STATES);
+export const pointsReason = pgEnum('points_reason', POINTS_REASONS);
+export const referralState = pgEnum('referral_state', REFERRAL_STATES);
+export const refundReason = pgEnum('refund_reason', REFUND_REASONS);
+export const refundState = pgEnum('refund_state', REFUND_STATES);
+export const role = pgEnum('role', ROLES);
+export const speed = pgEnum('speed', SPEEDS);
