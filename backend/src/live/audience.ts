@@ -1,0 +1,55 @@
+import { LIVE_UNAUTHORIZED, type LiveMessage } from '@jabita/core/live';
+import type { WebSocket } from 'ws';
+import { profileOfToken } from '../auth/sessions';
+import type { Parts } from '../parts';
+import type { Change } from '../store/store';
+
+const TRY_AGAIN_LATER = 1013;
+
+interface Watcher {
+  token: string;
+  profileId?: string;
+  isStaff?: boolean;
+}
+
+/** The sockets that are open on this server, and who is at the other end of each. */
+export class Audience {
+  private readonly watchers = new Map<WebSocket, Watcher>();
+
+  constructor(private readonly parts: Parts) {}
+
+  admit(socket: WebSocket, token: string): void {
+    const watcher = { token };
+    this.watchers.set(socket, watcher);
+    socket.once('close', () => this.watchers.delete(socket));
+    void this.identify(socket, watcher);
+  }
+
+  tell(change: Change): void {
+    if (change.type === 'catalog') return;
+    for (const [socket, watcher] of this.watchers) {
+      const concerned = change.type === 'reconnected' || change.profileId === watcher.profileId;
+      if (change.type !== 'order') {
+        if (concerned) void this.identify(socket, watcher);
+      } else if (concerned || watcher.isStaff) {
+        send(socket, { type: 'order', orderId: change.orderId, status: change.status });
+      }
+    }
+  }
+
+  private async identify(socket: WebSocket, watcher: Watcher): Promise<void> {
+    try {
+      const profile = await profileOfToken(this.parts, watcher.token);
+      if (!profile) return socket.close(LIVE_UNAUTHORIZED);
+      watcher.profileId = profile.id;
+      watcher.isStaff = profile.role === 'staff';
+      send(socket, { type: 'ready' });
+    } catch {
+      socket.close(TRY_AGAIN_LATER);
+    }
+  }
+}
+
+function send(socket: WebSocket, message: LiveMessage): void {
+  socket.send(JSON.stringify(message));
+}

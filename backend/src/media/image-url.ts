@@ -1,0 +1,5 @@
+import type { Settings } from '../settings/settings';
+
+export function imageUrl({ publicUrl }: Settings, imageId: string): string {
+  return `${publicUrl}/images/${imageId}.webp`;
+}

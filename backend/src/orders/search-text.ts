@@ -1,0 +1,26 @@
+import type { Address } from '@jabita/core/api/recipients';
+import { CODE_LENGTH, normalizeCode, ORDER_NUMBER_PREFIX } from '@jabita/core/codes';
+import { parseCubanPhone } from '@jabita/core/phone';
+import { fold } from '@jabita/core/text';
+import type { ProfileRow } from '../store/accounts';
+
+export function searchTextOf(number: string, address: Address, sender: ProfileRow): string {
+  const { fullName, phone, altName, altPhone } = address;
+  return fold(
+    [number, fullName, phone, altName, altPhone, sender.displayName, sender.authSubject].join(' '),
+  );
+}
+
+/** A phone or an order number is one word, however it was spaced. */
+export function searchWordsOf(typed: string): string[] {
+  const phone = parseCubanPhone(typed);
+  if (phone) return [phone];
+
+  const code = normalizeCode(typed);
+  const isOrderNumber =
+    code.startsWith(ORDER_NUMBER_PREFIX) && code.length <= ORDER_NUMBER_PREFIX.length + CODE_LENGTH;
+  const isDigits = /^\d+$/.test(code);
+  return fold(isOrderNumber || isDigits ? code : typed)
+    .split(' ')
+    .filter(Boolean);
+}

@@ -1,0 +1,63 @@
+import { accountRoutes } from './accounts/routes';
+import { guardRoutes } from './auth/guard';
+import { signInRoutes } from './auth/routes';
+import { cartRoutes } from './cart/routes';
+import { catalogRoutes } from './catalog/routes';
+import { checkoutRoutes } from './checkout/routes';
+import { favoriteRoutes } from './favorites/routes';
+import { answerErrors } from './http/answer-errors';
+import { OPEN, type Api } from './http/api';
+import { createApi } from './http/create-api';
+import { serveOpenApi } from './http/openapi';
+import { enableRateLimits } from './http/rate-limits';
+import { addSecurityHeaders } from './http/security-headers';
+import { enableSockets, liveRoutes } from './live/routes';
+import { mediaRoutes } from './media/routes';
+import { orderRoutes } from './orders/routes';
+import { staffOrderRoutes } from './orders/staff-routes';
+import { pageRoutes } from './pages/routes';
+import type { Parts } from './parts';
+import { paymentRoutes, webhookRoutes } from './payments/routes';
+import { recipientRoutes } from './recipients/routes';
+import { refundRoutes } from './refunds/routes';
+import { rewardRoutes } from './rewards/routes';
+import { supportRoutes } from './support/routes';
+
+const ROUTES: ((app: Api, parts: Parts) => void | Promise<void>)[] = [
+  signInRoutes,
+  accountRoutes,
+  catalogRoutes,
+  mediaRoutes,
+  favoriteRoutes,
+  cartRoutes,
+  recipientRoutes,
+  checkoutRoutes,
+  paymentRoutes,
+  webhookRoutes,
+  orderRoutes,
+  staffOrderRoutes,
+  refundRoutes,
+  rewardRoutes,
+  supportRoutes,
+  liveRoutes,
+  pageRoutes,
+];
+
+export async function createServer(parts: Parts): Promise<Api> {
+  const { store, settings, log } = parts;
+  const app = createApi(log, settings.trustProxy);
+  answerErrors(app, (error) => store.isOutage(error));
+  await addSecurityHeaders(app);
+  await enableRateLimits(app);
+  await enableSockets(app);
+  await serveOpenApi(app);
+  guardRoutes(app, parts);
+
+  app.get('/health', { config: OPEN }, async () => {
+    await store.ping();
+    return { status: 'ok' };
+  });
+  // Each has a scope of its own, so that the kinds of body it accepts stay there.
+  for (const addRoutes of ROUTES) app.register(async (scope) => addRoutes(scope, parts));
+  return app;
+}

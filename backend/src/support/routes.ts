@@ -1,0 +1,20 @@
+import { randomUUID } from 'node:crypto';
+import { supportRequest } from '@jabita/core/api/support';
+import { OPEN, type Api } from '../http/api';
+import { RATE_LIMITS } from '../http/rate-limits';
+import type { Parts } from '../parts';
+
+export function supportRoutes(app: Api, { store }: Parts): void {
+  app.post(
+    '/support',
+    { config: { ...OPEN, rateLimit: RATE_LIMITS.support }, schema: { body: supportRequest } },
+    async ({ body }, reply) => {
+      const id = randomUUID();
+      await store.transaction(async (tx) => {
+        await tx.supportRequests.insert({ ...body, id, orderNumber: body.orderNumber || null });
+        tx.queue({ name: 'forward_support_request', id });
+      });
+      return reply.code(202).send({});
+    },
+  );
+}
