@@ -1,0 +1,16 @@
+import { createLog } from '../log';
+import { openPostgresStore } from '../postgres/postgres-store';
+import { createClock } from './clock';
+import { createDatabase } from './databases';
+
+/** Migrates once a run. Each test then copies the result. */
+export default async function setup(project) {
+  const template = await createDatabase();
+  const store = await openPostgresStore(template.url, {
+    clock: createClock(),
+    log: createLog('error'),
+  });
+  await store.close();
+  project.provide('template', template.name);
+  return template.drop;
+}

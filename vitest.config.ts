@@ -1,0 +1,39 @@
+import { defineConfig } from 'vitest/config';
+
+const API_TESTS = 'backend/src/**/*.test.ts';
+const POSTGRES_ONLY = '**/*.postgres.test.ts';
+const STORELESS = 'backend/src/**/*.unit.test.ts';
+
+export default defineConfig({
+  test: {
+    testTimeout: 30_000,
+    hookTimeout: 30_000,
+    // Each worker can hold 15 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 4,
+    projects: [
+      {
+        extends: true,
+        test: { name: 'unit', include: ['{core,dev,mobile}/**/*.test.ts', STORELESS] },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'memory',
+          include: [API_TESTS],
+          exclude: [POSTGRES_ONLY, STORELESS],
+          provide: { store: 'memory' },
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'postgres',
+          include: [API_TESTS],
+          exclude: [STORELESS],
+          provide: { store: 'postgres' },
+          globalSetup: 'backend/src/test/migrated-template.ts',
+        },
+      },
+    ],
+  },
+});
