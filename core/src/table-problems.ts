@@ -21,6 +21,8 @@ export const TABLE_PROBLEMS = {
   wrong_currency: '"{value}" is in another currency.',
   unknown_direction: '"{value}" does not say whether the money came in or went out.',
   duplicate: '"{value}" is already in an earlier row.',
+  unknown_sku:
+    'No product has the SKU "{value}". A new one needs category, name_es, name_en, unit, price_eur and price_usd.',
   unknown_category: '"{value}" is not a category.',
   picture_missing: '"{value}" is not in the pictures folder.',
   picture_unreadable: '"{value}" is not a whole JPEG, PNG or WebP picture of an allowed size.',

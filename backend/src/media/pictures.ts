@@ -27,6 +27,10 @@ export async function preparePhoto(bytes: Buffer): Promise<Buffer> {
   return picture.flatten({ background: 'white' }).jpeg().toBuffer().catch(refuseAsUnreadable);
 }
 
+export function catalogImageId(bytes: Buffer): string {
+  return hash('sha256', bytes).slice(0, 24);
+}
+
 export async function prepareCatalogImage(bytes: Buffer): Promise<ImageRow> {
   const rendition = async (longestSide: number): Promise<Buffer> =>
     (await fitted(bytes, longestSide)).webp({ effort: 2 }).toBuffer().catch(refuseAsUnreadable);
@@ -34,5 +38,5 @@ export async function prepareCatalogImage(bytes: Buffer): Promise<ImageRow> {
     rendition(LONGEST_SIDE.full),
     rendition(LONGEST_SIDE.small),
   ]);
-  return { id: hash('sha256', bytes).slice(0, 24), full, small };
+  return { id: catalogImageId(bytes), full, small };
 }
