@@ -43,9 +43,12 @@ const ROUTES: ((app: Api, parts: Parts) => void | Promise<void>)[] = [
   pageRoutes,
 ];
 
-export async function createServer(parts: Parts): Promise<Api> {
-  const { store, settings, log } = parts;
-  const app = createApi(log, settings.trustProxy);
+/** An entry point whose hooks must run before the server's own hands in an `app` that has them. */
+export async function createServer(
+  parts: Parts,
+  app: Api = createApi(parts.log, parts.settings.trustProxy),
+): Promise<Api> {
+  const { store } = parts;
   answerErrors(app, (error) => store.isOutage(error));
   await addSecurityHeaders(app);
   await enableRateLimits(app);
