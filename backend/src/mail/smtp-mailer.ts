@@ -17,6 +17,8 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     {
       url: smtpUrl,
       pool: true,
+      // No mail waits for a connection, so a sign-in code is never stuck behind mail that hangs.
+      maxConnections: Number.MAX_SAFE_INTEGER,
       maxRequeues: 1,
       connectionTimeout: SERVICE_TIMEOUT_MS,
       greetingTimeout: SERVICE_TIMEOUT_MS,

@@ -3,9 +3,11 @@ import { SECOND } from '@jabita/core/time';
 import { Client, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import type { Change } from '../store/store';
+import { connectionConfig } from './pool';
 
 const CHANNEL = 'jabita_changes';
 const RECONNECT_MS = SECOND / 2;
+const HEARTBEAT_MS = 5 * SECOND;
 
 interface Announcement {
   origin: string;
@@ -47,12 +49,7 @@ export class ChangeFeed {
   }
 
   async listen(): Promise<void> {
-    const client = new Client({
-      connectionString: this.databaseUrl,
-      connectionTimeoutMillis: 10 * SECOND,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: 10 * SECOND,
-    });
+    const client = new Client(connectionConfig(this.databaseUrl));
     this.client = client;
     client.on('error', (error) => this.log.warn({ err: error }, 'change feed lost'));
     client.once('end', () => this.reconnectSoon());
@@ -61,7 +58,13 @@ export class ChangeFeed {
       if (origin !== this.origin) this.tellOwn(change);
     });
     await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+    dropWhenSilent(client);
+    try {
+      await client.query(`listen ${CHANNEL}`);
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
   }
 
   async close(): Promise<void> {
@@ -80,4 +83,12 @@ export class ChangeFeed {
       );
     }, RECONNECT_MS);
   }
+}
+
+/** A connection that only listens would never find out that the other end has stopped talking. */
+function dropWhenSilent(client: Client): void {
+  const heartbeat = setInterval(() => {
+    client.query('select').catch(() => client.end());
+  }, HEARTBEAT_MS);
+  client.once('end', () => clearInterval(heartbeat));
 }

@@ -7,7 +7,6 @@ import type { Job, JobHandlers } from '../store/jobs';
 
 // The most that graphile-worker allows: at its slowest pace, that is twenty years of retries.
 const MAX_ATTEMPTS = 32_767;
-const JOBS_AT_ONCE = 8;
 
 export interface TimedJob extends Job {
   runAt: Date;
@@ -42,15 +41,17 @@ function taskFor(handler: (id: string) => Promise<void>): Task {
   };
 }
 
-export function workerOptions(pool: Pool, handlers: JobHandlers, log: Logger): RunnerOptions {
+export function workerOptions(
+  pool: Pool,
+  handlers: Partial<JobHandlers>,
+  log: Logger,
+): RunnerOptions {
   const tasks = Object.entries(handlers).map(
     ([name, handler]) => [name, taskFor(handler)] as const,
   );
   return {
     pgPool: pool,
     taskList: Object.fromEntries(tasks),
-    crontab: '17 * * * * hourly ?max=1',
-    concurrency: JOBS_AT_ONCE,
     pollInterval: SECOND,
     noHandleSignals: true,
     logger: workerLogger(log),

@@ -1,21 +1,33 @@
-import { SECOND } from '@jabita/core/time';
-import { Pool } from 'pg';
+import { MINUTE, SECOND } from '@jabita/core/time';
+import { Pool, type ClientConfig, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 import { codeOf, rootCause } from '../http/failures';
 
-export function createPool(connectionString: string, max: number, log: Logger): Pool {
-  const pool = new Pool({
+// Shorter than the app's 15 seconds, so that the sender hears why.
+const PATIENCE_MS = 10 * SECOND;
+
+export function connectionConfig(connectionString: string): ClientConfig {
+  return {
     connectionString,
-    max,
     application_name: 'jabita',
-    connectionTimeoutMillis: 10 * SECOND,
-    idleTimeoutMillis: 60 * SECOND,
     keepAlive: true,
-  });
+    keepAliveInitialDelayMillis: PATIENCE_MS,
+    // For a database that hangs.
+    connectionTimeoutMillis: PATIENCE_MS,
+    query_timeout: PATIENCE_MS,
+    // For a server that gave up or vanished, whose locks would hold up all the others.
+    statement_timeout: PATIENCE_MS,
+    idle_in_transaction_session_timeout: MINUTE / 2,
+  };
+}
+
+export function createPool(url: string, max: number, log: Logger, config?: PoolConfig): Pool {
+  const pool = new Pool({ ...connectionConfig(url), max, idleTimeoutMillis: MINUTE, ...config });
   // Without listeners, a connection that is cut between two queries ends the process.
-  const noteLoss = (error: Error): void => log.warn({ err: error }, 'database connection lost');
-  pool.on('error', noteLoss);
-  pool.on('connect', (client) => client.on('error', noteLoss));
+  pool.on('connect', (client) =>
+    client.on('error', (error) => log.warn({ err: error }, 'database connection lost')),
+  );
+  pool.on('error', () => undefined);
   return pool;
 }
 
@@ -23,12 +35,15 @@ export function createPool(connectionString: string, max: number, log: Logger): 
 const OUTAGE_CODE = /^(E(CONN|HOST|NET|AI_)\w+|EPIPE|ETIMEDOUT|ENOTFOUND|(08|53|57)\w{3}|55000)$/;
 // pg gives these no code.
 const OUTAGE_MESSAGE =
-  /^(Connection terminated|timeout exceeded|Query read timeout|Client (has|was))/;
+  /^(Connection terminated|timeout ex(ceeded|pired)|Query read timeout|Client (has|was))/;
 
 export function isOutage(error: unknown): boolean {
   const cause = rootCause(error);
   return (
     cause instanceof Error &&
-    (OUTAGE_CODE.test(codeOf(cause) ?? '') || OUTAGE_MESSAGE.test(cause.message))
+    (OUTAGE_CODE.test(codeOf(cause) ?? '') ||
+      OUTAGE_MESSAGE.test(cause.message) ||
+      // A stopped PostgreSQL removes its Unix socket.
+      cause.message.startsWith('connect ENOENT'))
   );
 }

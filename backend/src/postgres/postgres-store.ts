@@ -1,8 +1,7 @@
-import { run, type Runner } from 'graphile-worker';
 import type { Logger } from 'pino';
 import type { Clock, Store } from '../store/store';
 import { ChangeFeed } from './change-feed';
-import { workerOptions } from './job-queue';
+import { runJobs } from './job-runner';
 import { migrate } from './migrate';
 import { createPool, isOutage } from './pool';
 import { tablesOn } from './tables/all-tables';
@@ -17,9 +16,9 @@ export async function openPostgresStore(
 ): Promise<Store> {
   const pool = createPool(databaseUrl, CONNECTIONS, log);
   const feed = new ChangeFeed(databaseUrl, log);
-  let worker: Runner | undefined;
+  let stopJobs: (() => Promise<void>) | undefined;
 
-  await migrate(pool, log);
+  await migrate(databaseUrl, log);
   await feed.listen();
 
   return {
@@ -28,13 +27,13 @@ export async function openPostgresStore(
     onChange: (listener) => feed.subscribe(listener),
     isOutage,
     async startJobs(handlers) {
-      worker = await run(workerOptions(pool, handlers, log));
+      stopJobs = await runJobs(databaseUrl, handlers, log);
     },
     async ping() {
       await pool.query('select 1');
     },
     async close() {
-      await worker?.stop();
+      await stopJobs?.();
       await feed.close();
       await pool.end();
     },

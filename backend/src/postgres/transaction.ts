@@ -1,7 +1,8 @@
-import type { Pool } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import type { Change, Clock, Transaction } from '../store/store';
 import type { ChangeFeed } from './change-feed';
 import { addJobs, type TimedJob } from './job-queue';
+import { isOutage } from './pool';
 import { tablesOn } from './tables/all-tables';
 
 export async function inTransaction<Result>(
@@ -24,14 +25,19 @@ export async function inTransaction<Result>(
     await feed.tellOthers(client, changes);
     await client.query('commit');
   } catch (error) {
-    // A connection that cannot even roll back is thrown away.
-    await client.query('rollback').then(
-      () => client.release(),
-      () => client.release(true),
-    );
+    await abandon(client, error);
     throw error;
   }
   client.release();
   for (const change of changes) feed.tellOwn(change);
   return result;
+}
+
+/** A connection that is lost or hangs is thrown away, which rolls its transaction back too. */
+async function abandon(client: PoolClient, error: unknown): Promise<void> {
+  if (isOutage(error)) return client.release(true);
+  await client.query('rollback').then(
+    () => client.release(),
+    () => client.release(true),
+  );
 }
