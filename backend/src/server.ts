@@ -3,6 +3,7 @@ import { guardRoutes } from './auth/guard';
 import { signInRoutes } from './auth/routes';
 import { cartRoutes } from './cart/routes';
 import { catalogRoutes } from './catalog/routes';
+import { staffCatalogRoutes } from './catalog/staff-routes';
 import { checkoutRoutes } from './checkout/routes';
 import { favoriteRoutes } from './favorites/routes';
 import { answerErrors } from './http/answer-errors';
@@ -15,12 +16,14 @@ import { enableSockets, liveRoutes } from './live/routes';
 import { mediaRoutes } from './media/routes';
 import { orderRoutes } from './orders/routes';
 import { staffOrderRoutes } from './orders/staff-routes';
+import { trackingRoutes } from './orders/tracking-routes';
 import { pageRoutes } from './pages/routes';
 import type { Parts } from './parts';
 import { paymentRoutes, webhookRoutes } from './payments/routes';
 import { recipientRoutes } from './recipients/routes';
 import { refundRoutes } from './refunds/routes';
 import { rewardRoutes } from './rewards/routes';
+import { statementRoutes } from './statements/routes';
 import { supportRoutes } from './support/routes';
 
 const ROUTES: ((app: Api, parts: Parts) => void | Promise<void>)[] = [
@@ -36,6 +39,9 @@ const ROUTES: ((app: Api, parts: Parts) => void | Promise<void>)[] = [
   webhookRoutes,
   orderRoutes,
   staffOrderRoutes,
+  trackingRoutes,
+  staffCatalogRoutes,
+  statementRoutes,
   refundRoutes,
   rewardRoutes,
   supportRoutes,

@@ -6,6 +6,7 @@ import type { Api } from './api';
 import { ApiError, tooLarge } from './api-error';
 
 export function sendRefusal(reply: FastifyReply, refusal: ApiError): FastifyReply {
+  reply.refusal = refusal.code;
   return reply.code(refusal.status).type('application/json').send(JSON.stringify(refusal.body));
 }
 

@@ -6,6 +6,8 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { sendRefusal } from './answer-errors';
 import type { Api } from './api';
 import { ApiError } from './api-error';
+import { drainOnClose } from './drain';
+import { logRequests } from './request-log';
 
 export function createApi(log: FastifyBaseLogger, trustProxy: string): Api {
   const app: Api = fastify({
@@ -16,6 +18,7 @@ export function createApi(log: FastifyBaseLogger, trustProxy: string): Api {
     bodyLimit: LIMITS.jsonBytes,
     // Long enough for a photo over a Cuban mobile connection.
     requestTimeout: 5 * MINUTE,
+    return503OnClosing: false,
     frameworkErrors: (_error, _request, reply) =>
       void sendRefusal(reply, new ApiError('bad_request')),
   });
@@ -23,6 +26,7 @@ export function createApi(log: FastifyBaseLogger, trustProxy: string): Api {
   app.setSerializerCompiler(serializerCompiler);
   readOnlyJson(app);
   logRequests(app);
+  drainOnClose(app);
   return app;
 }
 
@@ -35,14 +39,4 @@ function readOnlyJson(app: Api): void {
     { parseAs: 'string' },
     (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
   );
-}
-
-function logRequests(app: Api): void {
-  // The route's pattern stands in for the address, which can hold a token or a name.
-  app.addHook('onResponse', (request, reply, done) => {
-    const { method, routeOptions } = request;
-    const ms = Math.round(reply.elapsedTime);
-    request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'request');
-    done();
-  });
 }

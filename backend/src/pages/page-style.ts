@@ -45,4 +45,9 @@ font-weight:800;text-align:center;text-decoration:none}
 .problem,.small{margin:8px 0 0;font-size:.875rem}
 .problem{color:var(--danger)}
 .small{margin-top:16px;text-align:center}
+article h2{margin:24px 0 0;font-size:1.0625rem}
+article ul{margin:0;padding-left:20px;color:var(--textSoft)}
+article li{margin-top:8px}
+article a{display:inline-block;padding:11px 0}
+article+nav{border-top:1px solid var(--border)}
 </style>`);
