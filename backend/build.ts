@@ -1,10 +1,8 @@
-import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import manifest from './package.json';
 
-await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/admin.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

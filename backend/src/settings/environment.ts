@@ -15,6 +15,14 @@ function isSecureAddress(value: string): boolean {
   return url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK.test(url.hostname));
 }
 
+function hasNoPath(address: string): boolean {
+  return !/:\/\/.*[/?#]/.test(address);
+}
+
+function hasWholeLogin(address: string): boolean {
+  return !/:\/\/[^@]*[/?#][^@=]*@/.test(address);
+}
+
 function isProxyList(value: string): boolean {
   return value.split(',').every((address) => proxyAddress.safeParse(address.trim()).success);
 }
@@ -26,9 +34,11 @@ const secureAddress = given.check(
 
 export const environment = z.object({
   DATABASE_URL: matching(/^postgres(ql)?:\/\//, 'a postgres:// address'),
-  PUBLIC_URL: secureAddress,
+  PUBLIC_URL: secureAddress.check(z.refine(hasNoPath, 'must have nothing after the host and port')),
   SECRET_KEY: matching(/^.{32,}$/, '32 characters or more'),
-  SMTP_URL: matching(/^smtps?:\/\/./, 'an smtp:// or smtps:// address'),
+  SMTP_URL: matching(/^smtps?:\/\/./, 'an smtp:// or smtps:// address').check(
+    z.refine(hasWholeLogin, 'must have any # / or ? in its login percent-encoded'),
+  ),
   MAIL_FROM: matching(/\S@\S/, 'an e-mail address'),
   SUPPORT_EMAIL: matching(/^\S+@\S+$/, 'an e-mail address'),
   OPERATOR_NAME: given,
