@@ -3,6 +3,7 @@ import { sendRefusal } from '@jabita/backend/http/answer-errors';
 import { ApiError } from '@jabita/backend/http/api-error';
 import { SECOND } from '@jabita/core/time';
 import type { FastifyInstance } from 'fastify';
+import { trackSockets } from './track-sockets';
 
 export const FAILURES = [
   'none',
@@ -23,7 +24,7 @@ const SLOW_MS = 3 * SECOND;
 
 /** Makes every request to a server fail in whichever way the switch is set to. */
 export function addFailureSwitch(app: FastifyInstance): FailureSwitch {
-  const setting: FailureSwitch = { failure: 'none' };
+  const setting = switchThatCutsSockets(app);
 
   app.addHook('onRequest', async (request, reply) => {
     switch (setting.failure) {
@@ -45,4 +46,18 @@ export function addFailureSwitch(app: FastifyInstance): FailureSwitch {
     done();
   });
   return setting;
+}
+
+function switchThatCutsSockets({ server }: FastifyInstance): FailureSwitch {
+  const cutSockets = trackSockets(server);
+  let current: Failure = 'none';
+  return {
+    get failure() {
+      return current;
+    },
+    set failure(failure) {
+      current = failure;
+      if (failure === 'unreachable') cutSockets();
+    },
+  };
 }

@@ -2,7 +2,7 @@ interface Closable {
   close(): unknown;
 }
 
-type Keep = <Thing extends Closable>(thing: Thing) => Thing;
+export type Keep = <Thing extends Closable>(thing: Thing) => Thing;
 
 /** Gives one `close` for all that `open` keeps, newest first. A failure to open closes it too. */
 export async function openTogether<Opened>(

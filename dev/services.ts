@@ -1,4 +1,4 @@
-import { startConsole } from './console/console';
+import { startConsole, type DevConsole } from './console/console';
 import { PRACTICE_SETTINGS } from './environment';
 import { startGateway, type StandInGateway } from './gateway/gateway';
 import { Mailbox } from './mailbox/mailbox';
@@ -16,7 +16,7 @@ export interface ServiceOptions {
 
 type AddressName = 'PUBLIC_URL' | 'SMTP_URL' | 'GATEWAY_URL' | 'SMS_URL';
 
-export interface Services {
+export interface Services extends Pick<DevConsole, 'showShop'> {
   /** Every setting that a server needs to use them, but for `DATABASE_URL`. */
   variables: typeof PRACTICE_SETTINGS & Record<AddressName, string>;
   gateway: StandInGateway;
@@ -47,6 +47,12 @@ export function startServices({ host, ports, publicUrl }: ServiceOptions): Promi
       SMS_URL: devConsole.url + SMS_PATH_TEMPLATE,
       ...PRACTICE_SETTINGS,
     };
-    return { variables, gateway, mailbox, consoleUrl: devConsole.url };
+    return {
+      variables,
+      gateway,
+      mailbox,
+      consoleUrl: devConsole.url,
+      showShop: devConsole.showShop,
+    };
   });
 }

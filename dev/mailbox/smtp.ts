@@ -1,7 +1,8 @@
 import { once } from 'node:events';
-import type { AddressInfo, Socket } from 'node:net';
+import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { trackSockets } from '../track-sockets';
 import type { Mailbox } from './mailbox';
 
 export interface StandInSmtp {
@@ -16,10 +17,7 @@ export async function startSmtp(
   { host, port }: { host: string; port: number },
 ): Promise<StandInSmtp> {
   const smtp = createSmtpServer(mailbox);
-  const sockets = new Set<Socket>();
-  smtp.server.on('connection', (socket: Socket) => {
-    sockets.add(socket.once('close', () => sockets.delete(socket)));
-  });
+  const cutSockets = trackSockets(smtp.server);
   // A client that is killed in mid-message must not take the mailbox with it.
   smtp.on('error', () => undefined);
   await once(smtp.listen(port, host), 'listening');
@@ -27,7 +25,7 @@ export async function startSmtp(
   return {
     url: `smtp://${host}:${(smtp.server.address() as AddressInfo).port}`,
     close() {
-      for (const socket of sockets) socket.destroy();
+      cutSockets();
       return new Promise((resolve) => smtp.close(() => resolve()));
     },
   };
