@@ -7,6 +7,8 @@ export function paymentTables({ payments, refunds }: Database): Immediate<Paymen
     payments: {
       ...payments.byId,
       byGatewayRef: (gatewayRef) => payments.find({ gatewayRef }),
+      byIdempotencyKeys: (keys) => payments.where((row) => keys.includes(row.idempotencyKey ?? '')),
+      ofOrders: (ids) => payments.where((row) => ids.includes(row.orderId)),
       of: (orderId) => payments.where({ orderId }),
     },
     refunds: {

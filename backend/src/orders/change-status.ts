@@ -9,12 +9,16 @@ export function changeStatusAsStaff(
   { store }: Parts,
   staffId: string,
   orderId: string,
-  { from, to, note }: StatusChange,
+  { from, ...change }: StatusChange,
 ): Promise<OrderRow> {
   return store.transaction(async (tx) => {
     const order = await lockOrder(tx, orderId);
     if (order.status !== from) throw new ApiError('stale_status', { status: order.status });
-    return moveOrder(tx, order, { to, note, by: 'staff', actorId: staffId });
+    if (change.transferKey) {
+      const [recorded] = await tx.payments.byIdempotencyKeys([change.transferKey]);
+      if (recorded) throw new ApiError('idempotency_mismatch');
+    }
+    return moveOrder(tx, order, { ...change, by: 'staff', actorId: staffId });
   });
 }
 

@@ -18,6 +18,7 @@ export interface Move {
   by: Mover;
   actorId?: string | null;
   note?: string | null;
+  transferKey?: string;
 }
 
 /** The only way that an order's status changes. The order must be held by `lockOrder`. */
@@ -49,10 +50,14 @@ export async function moveOrder(tx: Transaction, order: OrderRow, move: Move): P
 async function moveMoneyAndPoints(
   tx: Transaction,
   order: OrderRow,
-  { to, actorId = null }: Move,
+  { to, actorId = null, transferKey }: Move,
 ): Promise<{ settlement?: Settlement; givenBack?: GivenBack }> {
   if (to === 'paid' && order.status === 'awaiting_transfer') {
-    await recordPayment(tx, order, { state: 'succeeded', paysOrder: true });
+    await recordPayment(tx, order, {
+      state: 'succeeded',
+      paysOrder: true,
+      idempotencyKey: transferKey ?? null,
+    });
   }
   if (to === 'delivered') {
     await recordOrderPoints(tx, order, 'order', order.pointsEarned);

@@ -43,7 +43,11 @@ export function recordStrayTransfer(
       return refundStrayMoney(tx, order, payment, staffId);
     }
 
-    if (earlier.amountCents !== transfer.amountCents || earlier.currency !== transfer.currency) {
+    if (
+      earlier.paysOrder ||
+      earlier.amountCents !== transfer.amountCents ||
+      earlier.currency !== transfer.currency
+    ) {
       throw new ApiError('idempotency_mismatch');
     }
     return found((await tx.refunds.of(orderId)).find(({ paymentId }) => paymentId === earlier.id));

@@ -39,6 +39,9 @@ export interface RefundRow {
 export interface PaymentTables {
   payments: Omit<Rows<PaymentRow>, 'delete'> & {
     byGatewayRef(gatewayRef: string): Promise<PaymentRow | undefined>;
+    byIdempotencyKeys(keys: string[]): Promise<PaymentRow[]>;
+    /** Oldest first. */
+    ofOrders(orderIds: string[]): Promise<PaymentRow[]>;
     /** Oldest first. */
     of(orderId: string): Promise<PaymentRow[]>;
   };

@@ -80,7 +80,13 @@ export const staffOrder = z.extend(order, {
 });
 export type StaffOrder = z.output<typeof staffOrder>;
 
-export const statusChange = z.object({ from: orderStatus, to: orderStatus, note: optionalNote });
+export const statusChange = z.object({
+  from: orderStatus,
+  to: orderStatus,
+  note: optionalNote,
+  /** When confirming a transfer from a statement: its line's `key`. */
+  transferKey: z.optional(text(200)),
+});
 export type StatusChange = z.output<typeof statusChange>;
 
 export const missingItems = z.object({

@@ -1,4 +1,4 @@
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt } from 'drizzle-orm';
 import type { PaymentTables } from '../../store/payments';
 import { payments, refunds } from '../schema/payments';
 import { finderBy, listerBy, rowsOf } from './rows';
@@ -9,6 +9,10 @@ export function paymentTables(db: Db): PaymentTables {
     payments: {
       ...rowsOf(db, payments),
       byGatewayRef: finderBy(db, payments, payments.gatewayRef),
+      byIdempotencyKeys: (keys) =>
+        db.select().from(payments).where(inArray(payments.idempotencyKey, keys)),
+      ofOrders: (ids) =>
+        db.select().from(payments).where(inArray(payments.orderId, ids)).orderBy(payments.seq),
       of: listerBy(db, payments, payments.orderId),
     },
     refunds: {
