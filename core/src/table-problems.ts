@@ -3,6 +3,8 @@ export const TABLE_PROBLEMS = {
   not_utf8: 'The file is not UTF-8 text. Send the .xlsx, or save it as "CSV UTF-8".',
   unreadable: 'The workbook cannot be opened. Save it again as .xlsx or as "CSV UTF-8".',
   several_sheets: 'Several sheets hold a table ({value}). Send one at a time.',
+  formula_error: 'The formula in cell {value} gives an error.',
+  too_wide: 'The row has more than {limit} columns.',
   broken_quotes: 'A quotation mark is not closed where its cell ends.',
   missing_column: 'No column is headed "{value}".',
   unknown_column: '"{value}" is not a known column. Correct its heading or remove it.',

@@ -4,7 +4,7 @@ export type AmountProblem = 'amount_invalid' | 'amount_ambiguous';
 export type TypedAmount = { cents: number; currency: Currency | null } | { problem: AmountProblem };
 
 const EURO_MARK = /€|euros?|eur/i;
-const DOLLAR_MARK = /us\$|usd|\$/i;
+const DOLLAR_MARK = /us\$|usd|\$|dollars?|d[oó]lar(?:es)?/i;
 const NEGATIVE = /^[-−–](.*)$|^(.*)-$|^\((.*)\)$/;
 // One mark before three digits is a thousand in one country and a fraction in the next.
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -13,7 +13,7 @@ const NOTATIONS = [
   /^(\d*|\d{1,3}(?:[.\s'’]\d{3})+)(?:,(\d{0,2})0*)?$/,
 ];
 
-function currencyNamedIn(text: string): Currency | null {
+export function currencyNamedIn(text: string): Currency | null {
   if (EURO_MARK.test(text)) return 'EUR';
   return DOLLAR_MARK.test(text) ? 'USD' : null;
 }

@@ -1,7 +1,10 @@
 import type { Category, Product } from '@jabita/core/api/catalog';
+import type { StaffProduct } from '@jabita/core/api/staff-catalog';
+import { PROVINCE_IDS } from '@jabita/core/provinces';
 import { imageUrl } from '../media/image-url';
 import type { Settings } from '../settings/settings';
 import type { CategoryRow, ProductRow } from '../store/catalog';
+import { NEVER_STOCKED } from './product-rows';
 
 export function presentCategory(
   settings: Settings,
@@ -29,5 +32,14 @@ export function presentProduct(settings: Settings, row: ProductRow): Product {
     keywords: row.keywords,
     active: row.active,
     maxPerOrder: Object.fromEntries(inStock.map(([id, level]) => [id, level.maxPerOrder])),
+  };
+}
+
+export function presentProductToStaff(settings: Settings, row: ProductRow): StaffProduct {
+  const levels = PROVINCE_IDS.map((id) => [id, row.stock[id] ?? NEVER_STOCKED]);
+  return {
+    ...presentProduct(settings, row),
+    imageIds: row.imageIds,
+    stock: Object.fromEntries(levels) as StaffProduct['stock'],
   };
 }

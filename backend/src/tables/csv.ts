@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import { invalidFile } from './problems';
-import { addRow, TITLE_ROWS, type IsHeader, type Row } from './rows';
+import { addRow, MAX_COLUMNS, TITLE_ROWS, type IsHeader, type Row } from './rows';
 
 // Commas go last, since they also stand in text and in amounts.
 const DELIMITERS = ['\t', ';', ',', '|'];
@@ -12,11 +12,12 @@ const FORMULA_ESCAPE = /^'(?='*[=+\-@])/;
 export async function readCsv(bytes: Buffer, isHeader: IsHeader): Promise<Row[]> {
   if (!isUtf8(bytes) || bytes.includes(0)) throw invalidFile({ problem: 'not_utf8' });
   const { default: papa } = await import('papaparse');
-  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n').trimEnd();
 
   const fits = DELIMITERS.map((delimiter) => {
     const { data } = papa.parse<string[]>(text, { delimiter, preview: TITLE_ROWS });
-    return data.some(isHeader) ? Infinity : data.filter((cells) => cells.length > 1).length;
+    const hasHeader = data.some((cells) => isHeader(cells.slice(0, MAX_COLUMNS)));
+    return hasHeader ? Infinity : data.filter((cells) => cells.length > 1).length;
   });
 
   const rows: Row[] = [];

@@ -50,7 +50,7 @@ export async function readRecords(bytes: Buffer, key: string, known: string[]): 
         ? locate(row.number, key, { problem: value ? 'duplicate' : 'required', value })
         : undefined;
     seen.add(fold(value));
-    return { row: row.number, cells, problem: strayCell(header, row) ?? keyProblem };
+    return { row: row.number, cells, problem: strayCell(names, row) ?? keyProblem };
   });
   return { records, locate };
 }

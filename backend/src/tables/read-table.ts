@@ -44,7 +44,7 @@ export async function readTable(bytes: Buffer, isHeader: IsHeader): Promise<Tabl
 }
 
 /** A cell under no heading usually means that a comma split a value and shifted the rest. */
-export function strayCell(header: Row, { number, cells }: Row): Problem | undefined {
-  const value = cells.find((cell, index) => cell && !header.cells[index]);
+export function strayCell(columns: unknown[], { number, cells }: Row): Problem | undefined {
+  const value = cells.find((cell, index) => cell && !columns[index]);
   return value ? { row: number, column: '', problem: 'extra_cell', value } : undefined;
 }

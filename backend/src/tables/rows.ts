@@ -1,10 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 import { LIMITS } from '@jabita/core/limits';
 import { tooLarge } from '../http/api-error';
+import { invalidFile } from './problems';
 
 /** How far down a header is looked for. */
 export const TITLE_ROWS = 50;
 const ROWS_PER_TURN = 200;
+export const MAX_COLUMNS = 100;
 
 export interface Row {
   /** As a spreadsheet shows it, counting titles and empty rows. */
@@ -20,7 +22,9 @@ export function checkRowCount(count: number): void {
 
 /** Skips an empty row, and stops the reading as soon as the table cannot be within its limit. */
 export function addRow(rows: Row[], number: number, typed: string[]): void {
-  const cells = typed.map((cell) => cell.trim());
+  if (typed.findLastIndex(Boolean) >= MAX_COLUMNS)
+    throw invalidFile({ problem: 'too_wide', limit: MAX_COLUMNS }, number);
+  const cells = typed.slice(0, MAX_COLUMNS).map((cell) => cell.trim());
   if (cells.some(Boolean)) rows.push({ number, cells });
   checkRowCount(rows.length - TITLE_ROWS);
 }

@@ -1,3 +1,5 @@
+import { ApiError } from '../http/api-error';
+import { checkWorkbook } from './check-workbook';
 import { invalidFile } from './problems';
 import { addRow, type Row } from './rows';
 
@@ -19,11 +21,14 @@ function textOf(cell: unknown): string {
   return typeof cell === 'string' || typeof cell === 'boolean' ? String(cell) : '';
 }
 
+function refuse(error: unknown): never {
+  throw error instanceof ApiError ? error : invalidFile({ problem: 'unreadable' });
+}
+
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  await checkWorkbook(bytes).catch(refuse);
   const { default: readSheets } = await import('read-excel-file/node');
-  const sheets = await readSheets(bytes).catch(() => {
-    throw invalidFile({ problem: 'unreadable' });
-  });
+  const sheets = await readSheets(bytes).catch(refuse);
   return sheets.map(({ sheet, data }) => {
     const rows: Row[] = [];
     data.forEach((cells, index) => addRow(rows, index + 1, cells.map(textOf)));

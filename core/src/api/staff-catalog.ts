@@ -4,10 +4,12 @@ import { product } from './catalog';
 import { optionalNote, provinceId, requiredText, text, wholeNumber } from './fields';
 
 const MAX_KEYWORDS = 40;
+// A cart line has its own, lower limit, which applies as well.
+const MAX_PER_ORDER = 999;
 
 const stockLevel = z.strictObject({
   inStock: z.boolean(),
-  maxPerOrder: wholeNumber(1, LIMITS.lineQty),
+  maxPerOrder: wholeNumber(1, MAX_PER_ORDER),
 });
 export type StockLevel = z.output<typeof stockLevel>;
 
@@ -15,7 +17,7 @@ export const staffProduct = z.extend(product, {
   /** In the order of `imageUrls`. */
   imageIds: z.array(z.string()),
   /** Lists every province. */
-  stock: z.record(provinceId, z.extend(stockLevel, { maxPerOrder: z.int() })),
+  stock: z.record(provinceId, stockLevel),
 });
 export type StaffProduct = z.output<typeof staffProduct>;
 

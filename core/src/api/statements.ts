@@ -4,7 +4,10 @@ import { cents, currency, id, orderStatus } from './fields';
 export const statementQuery = z.object({ currency });
 
 const statementLine = z.object({
-  /** The same whenever this line is uploaded: the Idempotency-Key for recording it as owed back. */
+  /**
+   * The same whenever this line is uploaded. Send it as `transferKey` when confirming the line,
+   * or as the Idempotency-Key when recording it as owed back.
+   */
   key: z.string(),
   row: z.int(),
   /** As the bank wrote it, or empty. */
