@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import assert from 'node:assert';
 
 /** Calls the API as one person. `call` gives any answer; the others expect success and give the body. */
 export function createClient(app, token) {
@@ -34,7 +34,7 @@ export function createClient(app, token) {
 }
 
 export function succeeded({ status, body }) {
-  expect(status, JSON.stringify(body)).toBeLessThan(300);
+  if (status >= 300) assert.fail(`Answered ${status}: ${JSON.stringify(body)}`);
   return body;
 }
 

@@ -4,7 +4,6 @@ import { signWebhook } from '@jabita/dev/gateway/payments';
 
 const { GATEWAY_API_KEY: apiKey, GATEWAY_WEBHOOK_SECRET: webhookSecret } = PRACTICE_SETTINGS;
 
-/** The stand-in gateway, with the test deciding each outcome and when its webhook arrives. */
 export async function openTestGateway(deliver) {
   const gateway = await startGateway({
     host: '127.0.0.1',
@@ -13,7 +12,11 @@ export async function openTestGateway(deliver) {
     webhookSecret,
     webhookUrl: '',
   });
+  return steerGateway(gateway, deliver);
+}
 
+/** The stand-in gateway, with the test deciding each outcome and when its webhook arrives. */
+export function steerGateway(gateway, deliver) {
   const settle = (gatewayRef, state, changes) =>
     Object.assign(gateway.payments.get(gatewayRef).report, { state }, changes);
   const sendWebhook = (report, { secret = webhookSecret, at } = {}) =>
