@@ -2,14 +2,13 @@ import { signInCodeOf, type Mailbox } from './mailbox/mailbox';
 import { openTogether, type Keep } from './open-together';
 import { Refusal } from './refusal';
 
+const PARENT_POLL_MS = 200;
+
 /** Runs a command until Ctrl-C or a failure, then closes all that it keeps. */
 export async function runCommand(
   command: (keep: Keep, stopped: Promise<void>) => Promise<void>,
 ): Promise<void> {
-  const stopped = new Promise<void>((stop) => {
-    // Not `once`: npm passes on a Ctrl-C that the terminal has already sent.
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop());
-  });
+  const stopped = whenStopped();
   try {
     const opened = await openTogether((keep) => command(keep, stopped));
     await opened.close();
@@ -18,6 +17,16 @@ export async function runCommand(
     process.exitCode = 1;
   }
   process.exit();
+}
+
+function whenStopped(): Promise<void> {
+  return new Promise((stop) => {
+    // Not `once`: npm passes on a Ctrl-C that the terminal has already sent.
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop());
+    // A SIGTERM for npm ends the shell that stands between us, and goes no further.
+    const parent = process.ppid;
+    setInterval(() => process.ppid === parent || stop(), PARENT_POLL_MS);
+  });
 }
 
 function explain(error: unknown): unknown {

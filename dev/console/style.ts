@@ -19,7 +19,7 @@ dt{margin-top:8px;font-weight:800;user-select:all}
 dd,small{display:block;margin:0;color:var(--textSoft);font-size:.875rem}
 .chips{display:flex;flex-wrap:wrap;gap:8px}
 .chips>*{display:grid;place-items:center;width:auto;min-height:44px;margin:0;padding:0 16px;
-border:1px solid var(--border);border-radius:14px;background:none;color:var(--link);
+border:1px solid var(--border);border-radius:14px;background:var(--surface);color:var(--link);
 font-weight:800;text-decoration:none}
 .chips>.main,.chips>[aria-pressed=true]{background:var(--fill);color:var(--onFill)}
 #failures:not([data-failure=none]){border-color:var(--warning);background:var(--warningWash)}

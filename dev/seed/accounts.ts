@@ -7,9 +7,9 @@ import { AddressBook } from '@jabita/backend/recipients/address-book';
 import type { ProfileRow } from '@jabita/backend/store/accounts';
 import { newRecipient } from '@jabita/core/api/recipients';
 import { LOGINS } from '../logins';
+import { FAVORITES } from './baskets';
 import { HOUSEHOLDS, SENDERS, type SampleSender } from './people';
 import type { Stage } from './stage';
-import { FAVORITES } from './stories';
 
 export async function profileOf({ store }: Parts, { address }: SampleSender): Promise<ProfileRow> {
   return found(await store.profiles.bySubject(address));

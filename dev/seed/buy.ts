@@ -10,9 +10,10 @@ import { usesGateway } from '@jabita/core/payment-methods';
 import { totalsOf, type Purchase } from '@jabita/core/pricing';
 import { MINUTE } from '@jabita/core/time';
 import { profileOf } from './accounts';
+import { BASKETS } from './baskets';
 import { HOUSEHOLDS } from './people';
 import type { Stage } from './stage';
-import { BASKETS, type Story } from './stories';
+import type { Story } from './stories';
 
 /** The sender's part of a story: the cart, checkout, and the gateway's page if there is one. */
 export async function buy(stage: Stage, story: Story): Promise<OrderRow> {

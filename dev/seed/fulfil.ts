@@ -3,18 +3,22 @@ import { markMissing } from '@jabita/backend/orders/mark-missing';
 import { addNote } from '@jabita/backend/orders/notes';
 import { sendRefund } from '@jabita/backend/refunds/send-refund';
 import type { OrderRow } from '@jabita/backend/store/orders';
-import { DELIVERY } from '@jabita/core/delivery';
 import { nextStep } from '@jabita/core/order-moves';
-import type { OrderStatus } from '@jabita/core/order-status';
+import { isClosed, type OrderStatus } from '@jabita/core/order-status';
 import { HOUR, MINUTE } from '@jabita/core/time';
 import type { Stage } from './stage';
 import type { Story } from './stories';
 
-/** The staff's part of a story. Their moves are spread out, and end in good time and before now. */
+const NIGHT_MS = 17 * HOUR;
+const SHIFT_MS = 6.5 * HOUR;
+const SINCE_LAST_MOVE_MS = 35 * MINUTE;
+
+/** The staff's part of a story: the next day's shift for a closed order, else spread until now. */
 export async function fulfil(stage: Stage, story: Story, order: OrderRow): Promise<void> {
   const { parts, staffId, deliveryPicture } = stage;
   const moves = movesBetween(order.status, story.status);
-  const spanMs = Math.min(story.ago - 35 * MINUTE, DELIVERY[order.speed].hours * HOUR * 0.7);
+  const spanMs = isClosed(story.status) ? SHIFT_MS : story.ago - SINCE_LAST_MOVE_MS;
+  if (isClosed(story.status)) parts.clock.advance(NIGHT_MS);
 
   for (const { from, to } of moves) {
     parts.clock.advance(spanMs / moves.length);

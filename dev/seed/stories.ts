@@ -1,31 +1,8 @@
 import type { Checkout } from '@jabita/core/api/orders';
 import type { OrderStatus } from '@jabita/core/order-status';
-import { DAY, HOUR } from '@jabita/core/time';
+import { DAY, HOUR, MINUTE } from '@jabita/core/time';
+import type { BASKETS } from './baskets';
 import type { HOUSEHOLDS } from './people';
-
-/** Quantities by SKU. What a province does not stock is left out of its orders. */
-export const BASKETS = {
-  staples: { 'arroz-blanco-5lb': 2, 'frijoles-negros-2lb': 2, 'muslo-contramuslo-pollo-10lb': 1 },
-  month: {
-    'combo-basico': 1,
-    'lomo-cerdo-4lb': 1,
-    'carton-huevos-30u': 2,
-    'leche-entera-polvo-1kg': 1,
-    'cafe-molido-250g': 2,
-  },
-  breakfast: { 'combo-desayuno': 1, 'queso-gouda-1kg': 1, 'barra-guayaba-500g': 2 },
-  feast: { 'pierna-cerdo-12lb': 1, 'yuca-5lb': 2, 'mojo-criollo-600ml': 1, 'malta-6x330ml': 2 },
-  blackout: { 'combo-apagon': 1, 'velas-blancas-8u': 3, 'atun-aceite-170g': 4 },
-  washing: { 'combo-aseo': 1, 'detergente-polvo-1kg': 2, 'jabon-lavar-250g': 4 },
-} satisfies Record<string, Record<string, number>>;
-
-export const FAVORITES = [
-  'combo-basico',
-  'cafe-molido-250g',
-  'leche-entera-polvo-1kg',
-  'aceite-girasol-1l',
-  'muslo-contramuslo-pollo-10lb',
-];
 
 /** What happened to one order. */
 export interface Story extends Partial<
@@ -41,17 +18,23 @@ export interface Story extends Partial<
   missing?: { sku: string; note: string };
 }
 
+const EVENING_UTC = 19 * HOUR + 14 * MINUTE;
+
+function eveningsAgo(days: number): number {
+  return days * DAY + (Date.now() % DAY) - EVENING_UTC;
+}
+
 const SENDER_HISTORY: Story[] = [
-  { ago: 112 * DAY, to: 'caridad', basket: 'breakfast', status: 'delivered' },
+  { ago: eveningsAgo(112), to: 'caridad', basket: 'breakfast', status: 'delivered' },
   {
-    ago: 81 * DAY,
+    ago: eveningsAgo(81),
     to: 'eusebio',
     basket: 'blackout',
     status: 'delivered',
     paymentMethod: 'bank_transfer',
   },
   {
-    ago: 52 * DAY,
+    ago: eveningsAgo(52),
     to: 'caridad',
     basket: 'feast',
     status: 'delivered',
@@ -60,7 +43,7 @@ const SENDER_HISTORY: Story[] = [
     note: 'Lo recibió Caridad. Te manda un beso.',
   },
   {
-    ago: 20 * DAY,
+    ago: eveningsAgo(20),
     to: 'caridad',
     basket: 'month',
     status: 'delivered',
@@ -76,9 +59,9 @@ const SENDER_HISTORY: Story[] = [
 ];
 
 const CLOSED_FOR_OTHERS: Story[] = [
-  { ago: 9 * DAY, to: 'nieves', basket: 'month', status: 'delivered' },
+  { ago: eveningsAgo(9), to: 'nieves', basket: 'month', status: 'delivered' },
   {
-    ago: 5 * DAY,
+    ago: eveningsAgo(5),
     to: 'tomas',
     basket: 'feast',
     status: 'cancelled',
