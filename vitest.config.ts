@@ -34,6 +34,20 @@ export default defineConfig({
           globalSetup: 'backend/src/test/migrated-template.ts',
         },
       },
+      {
+        extends: true,
+        test: {
+          name: 'faults',
+          include: ['test/faults/*.test.ts'],
+          globalSetup: 'test/shop/build-server.ts',
+          // They wait out the server's real time-outs.
+          testTimeout: 150_000,
+          expect: { poll: { timeout: 90_000, interval: 100 } },
+          // After the others, since their servers take most of PostgreSQL's connections.
+          sequence: { groupOrder: 1 },
+          maxWorkers: 5,
+        },
+      },
     ],
   },
 });
