@@ -35,7 +35,8 @@ function refusalFor(error: FastifyError): ApiError | null {
     }));
     return new ApiError('invalid_input', { fields: fieldErrorsOf(issues) });
   }
-  if (statusCode === 404) return new ApiError('not_found');
+  // A 403 here is a path that leads out of a folder of files.
+  if (statusCode === 403 || statusCode === 404) return new ApiError('not_found');
   if (statusCode === 413) return tooLarge(LIMITS.jsonBytes / 1024, 'KB');
   if (statusCode === 415) return new ApiError('unsupported_type');
   return statusCode < 500 ? new ApiError('bad_request') : null;
