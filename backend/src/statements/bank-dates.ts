@@ -9,7 +9,10 @@ function numberOf(part: string): number {
   return Number(part) || MONTHS.findIndex((names) => names.includes(part.slice(0, 3))) + 1;
 }
 
-/** The days that a date can mean, as UTC midnights. 05/01/2027 is one day in Madrid and another in Miami. */
+/**
+ * The days that a date can mean, as UTC midnights. 05/01/2027 is one day in Madrid and another
+ * in Miami, and a spreadsheet may have saved either as 2027-01-05, so day and month always swap.
+ */
 export function readingsOf(date: string): number[] {
   const text = fold(date).replaceAll(' de ', ' ');
   const [a = 0, b = 0, c = 0] =

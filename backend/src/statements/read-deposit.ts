@@ -21,6 +21,11 @@ export interface Deposit {
   orderNumbers: string[];
 }
 
+function joined(cells: string[]): string {
+  const telling = cells.filter((cell) => /[\p{L}\d]/u.test(cell));
+  return telling.join(' · ').normalize('NFKC').replace(/\s+/g, ' ');
+}
+
 /** Gives nothing for a line that brought no money in. */
 export function readDeposit(
   { number: row, cells }: Row,
@@ -42,10 +47,7 @@ export function readDeposit(
   if (direction === 'out' || isOutgoingAmount(cell('amount')) || NOT_ARRIVED.test(cell('status')))
     return;
 
-  const text =
-    all('text')
-      .filter((words) => /[\p{L}\d]/u.test(words))
-      .join(' · ') || cell('type');
+  const text = joined(all('text')) || cell('type');
   const orderNumbers = orderNumbersIn(text + cell('type'));
   if (!cell('amount')) {
     const isCutShort = !cell('debit') && orderNumbersIn(cells.join('')).length > 0;

@@ -38,12 +38,10 @@ function roleByContent(column: string[]): Role {
 
 /** Of several columns of money, only a running balance can prove which one is coming in. */
 export function unheadedColumns(rows: Row[]): Column[] {
-  const dated = rows
-    .slice(0, SAMPLED_ROWS)
-    .filter(({ cells }) => cells.some(isDate) && cells.some((cell) => centsOf(cell)));
+  const sample = rows.slice(0, SAMPLED_ROWS);
   const width = Math.max(0, ...rows.map(({ cells }) => cells.length));
   const columns = Array.from({ length: width }, (_, at) =>
-    dated.map(({ cells }) => cells[at] ?? ''),
+    sample.map(({ cells }) => cells[at] ?? ''),
   );
 
   const money = columns.filter((column) => roleByContent(column) === 'balance');
@@ -51,7 +49,8 @@ export function unheadedColumns(rows: Row[]): Column[] {
     column.some((cell) => centsOf(cell) > 0) &&
     money.some((other) => other !== column && explains(column, other));
   const [amounts, rival] = money.length === 1 ? money : money.filter(isIncoming);
-  if (!amounts || rival)
+  const isDated = columns.some((column) => roleByContent(column) === 'date');
+  if (!amounts || rival || !isDated)
     throw invalidFile({ problem: 'missing_column', value: 'Importe / Amount' });
 
   return columns.map((column) => ({

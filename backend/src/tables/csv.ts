@@ -4,6 +4,7 @@ import { addRow, MAX_COLUMNS, TITLE_ROWS, type IsHeader, type Row } from './rows
 
 // Commas go last, since they also stand in text and in amounts.
 const DELIMITERS = ['\t', ';', ',', '|'];
+const OPENING_CHARS = 65_536;
 const BYTE_ORDER_MARK = '\ufeff';
 // Text that already looks escaped is escaped again, so that reading takes off exactly one mark.
 const FORMULA = /^'*[=+\-@\t\r]/;
@@ -15,7 +16,10 @@ export async function readCsv(bytes: Buffer, isHeader: IsHeader): Promise<Row[]>
   const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n').trimEnd();
 
   const fits = DELIMITERS.map((delimiter) => {
-    const { data } = papa.parse<string[]>(text, { delimiter, preview: TITLE_ROWS });
+    const { data } = papa.parse<string[]>(text.slice(0, OPENING_CHARS), {
+      delimiter,
+      preview: TITLE_ROWS,
+    });
     const hasHeader = data.some((cells) => isHeader(cells.slice(0, MAX_COLUMNS)));
     return hasHeader ? Infinity : data.filter((cells) => cells.length > 1).length;
   });

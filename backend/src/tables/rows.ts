@@ -5,6 +5,7 @@ import { invalidFile } from './problems';
 
 /** How far down a header is looked for. */
 export const TITLE_ROWS = 50;
+const EMPTY_ROWS = 100_000;
 const ROWS_PER_TURN = 200;
 export const MAX_COLUMNS = 100;
 
@@ -26,7 +27,7 @@ export function addRow(rows: Row[], number: number, typed: string[]): void {
     throw invalidFile({ problem: 'too_wide', limit: MAX_COLUMNS }, number);
   const cells = typed.slice(0, MAX_COLUMNS).map((cell) => cell.trim());
   if (cells.some(Boolean)) rows.push({ number, cells });
-  checkRowCount(rows.length - TITLE_ROWS);
+  checkRowCount(Math.max(rows.length - TITLE_ROWS, number - EMPTY_ROWS));
 }
 
 /** Lets other requests be answered while a long table is worked through. */

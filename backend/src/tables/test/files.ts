@@ -14,7 +14,7 @@ function cellXml(value, column, row) {
   const place = `r="${column < 26 ? '' : 'A'}${letter(column % 26)}${row + 1}"`;
   if (typeof value === 'number') return `<c ${place}><v>${value}</v></c>`;
   if (value === '#N/A') return `<c ${place} t="e"><v>#N/A</v></c>`;
-  return value ? `<c ${place} t="inlineStr"><is><t>${html`${value}`}</t></is></c>` : '';
+  return value ? `<c ${place} t="inlineStr"><is><t>${html`${value}`.markup}</t></is></c>` : '';
 }
 
 function sheetXml(rows) {
