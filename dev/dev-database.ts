@@ -1,4 +1,3 @@
-import { describeFailure } from '@jabita/backend/http/failures';
 import { DEV_MARK_TABLE, hasDevMark, withConnection } from '@jabita/backend/postgres/dev-mark';
 import { Refusal } from './refusal';
 
@@ -7,10 +6,8 @@ const ANY_TABLE = `select from pg_class join pg_namespace on pg_namespace.oid = 
 
 /** Marks an empty database as a practice shop's. One that holds anything else is left as it is. */
 export async function claimDatabase(url: string): Promise<{ isSeeded: boolean }> {
-  const isMarked = await hasDevMark(url).catch((error: unknown) => {
-    throw new Refusal(
-      `The database at DEV_DATABASE_URL cannot be opened: ${describeFailure(error)}`,
-    );
+  const isMarked = await hasDevMark(url).catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new Refusal(`The database at DEV_DATABASE_URL cannot be opened: ${message || code}`);
   });
   if (isMarked) {
     if (await hasRows(url, `select from ${DEV_MARK_TABLE}`)) return { isSeeded: true };
