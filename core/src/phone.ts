@@ -1,9 +1,13 @@
-// Contact apps wrap copied numbers in invisible direction marks.
-const DECORATION = /[\s().\-/\u200b-\u2015\u202a-\u202e\u2060-\u2069\u2212]/g;
+import { withoutInvisibles } from './text';
+
+const DECORATION = /[\s().\-/\u2010-\u2015\u2212]/g;
 const INTERNATIONAL_PREFIX = /^(\+|00|011)/;
 
 function dialled(typed: string): string {
-  return typed.normalize('NFKC').replace(DECORATION, '').replace(INTERNATIONAL_PREFIX, '+');
+  return withoutInvisibles(typed)
+    .normalize('NFKC')
+    .replace(DECORATION, '')
+    .replace(INTERNATIONAL_PREFIX, '+');
 }
 
 /** "+53" and 8 digits, or null. A bare leading 53 is the country only when 8 digits follow. */

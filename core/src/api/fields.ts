@@ -4,15 +4,25 @@ import { CURRENCIES } from '../money';
 import { ORDER_STATUSES } from '../order-status';
 import { parseCubanPhone } from '../phone';
 import { PROVINCE_IDS } from '../provinces';
+import { withoutInvisibles } from '../text';
 
 // NUL and half of a surrogate pair are not text, and PostgreSQL refuses them.
 const STORABLE = /^[^\0\ud800-\udfff]*$/u;
 const LARGEST_STORED_INTEGER = 2 ** 31 - 1;
 
-const typed = z.string({ error: ({ input }) => (input == null ? 'required' : 'invalid') });
+// This is asked about the schema's checks too, and must leave them to name their own limits.
+const typed = z.string({ error: ({ input }) => (input == null ? 'required' : undefined) });
 
 export function text(maxChars: number): z.ZodMiniString<string> {
-  return typed.check(z.trim(), z.normalize(), z.maxLength(maxChars), z.regex(STORABLE, 'invalid'));
+  // A multipart form sends each line break as two characters.
+  const plainBreaks = z.overwrite((given: string) => given.replaceAll('\r\n', '\n'));
+  return typed.check(
+    plainBreaks,
+    z.trim(),
+    z.normalize(),
+    z.maxLength(maxChars),
+    z.regex(STORABLE, 'invalid'),
+  );
 }
 
 export function requiredText(maxChars: number): z.ZodMiniString<string> {
@@ -36,6 +46,7 @@ export const lineQty = wholeNumber(1, LIMITS.lineQty);
 export const optionalNote = z.nullish(text(LIMITS.noteChars));
 
 export const email = requiredText(254).check(
+  z.overwrite((address) => withoutInvisibles(address).trim()),
   z.toLowerCase(),
   z.regex(z.regexes.email, 'email_invalid'),
 );

@@ -2,9 +2,17 @@ import * as z from 'zod/mini';
 import { LIMITS } from '../limits';
 import { wholeNumber } from './fields';
 
+const USUAL_PAGE_SIZE = 20;
+
 export const pageQuery = z.object({
   cursor: z.optional(z.string().check(z.regex(/^(\d{1,15}(_\w{1,16})?)?$/))),
-  limit: z._default(z.pipe(z.coerce.number(), wholeNumber(1, LIMITS.pageSize)), 20),
+  limit: z.pipe(
+    z.pipe(
+      z.optional(z.string()),
+      z.transform((given) => (given ? Number(given) : USUAL_PAGE_SIZE)),
+    ),
+    wholeNumber(1, LIMITS.pageSize),
+  ),
 });
 export type PageQuery = z.output<typeof pageQuery>;
 
