@@ -10,6 +10,8 @@ interface Watcher {
   token: string;
   profileId?: string;
   isStaff?: boolean;
+  /** The newest look-up of the token. An older one may have been overtaken by a sign-out. */
+  lookUp?: Promise<unknown>;
 }
 
 /** The sockets that are open on this server, and who is at the other end of each. */
@@ -30,7 +32,7 @@ export class Audience {
     for (const [socket, watcher] of this.watchers) {
       const concerned = change.type === 'reconnected' || change.profileId === watcher.profileId;
       if (change.type !== 'order') {
-        if (concerned) void this.identify(socket, watcher);
+        if (concerned || !watcher.profileId) void this.identify(socket, watcher);
       } else if (concerned || watcher.isStaff) {
         send(socket, { type: 'order', orderId: change.orderId, status: change.status });
       }
@@ -38,8 +40,11 @@ export class Audience {
   }
 
   private async identify(socket: WebSocket, watcher: Watcher): Promise<void> {
+    const lookUp = profileOfToken(this.parts, watcher.token);
+    watcher.lookUp = lookUp;
     try {
-      const profile = await profileOfToken(this.parts, watcher.token);
+      const profile = await lookUp;
+      if (watcher.lookUp !== lookUp) return;
       if (!profile) return socket.close(LIVE_UNAUTHORIZED);
       watcher.profileId = profile.id;
       watcher.isStaff = profile.role === 'staff';
