@@ -19,6 +19,11 @@ export interface CodeOutcome {
   waitMs?: number;
 }
 
+interface IssuedCode extends CodeOutcome {
+  digits?: string;
+  replaced?: SignInRow['code'];
+}
+
 type Quota = typeof CODES;
 
 function counted(times: number[], quota: Quota, now: number): number[] {
@@ -40,15 +45,12 @@ function hashOf({ settings }: Parts, address: string, digits: string): string {
 }
 
 /** Gives `digits` to send, unless the address has a live code other than the one to replace. */
-export function issueCode(
-  parts: Parts,
-  address: string,
-  replacing?: string,
-): Promise<CodeOutcome & { digits?: string }> {
+export function issueCode(parts: Parts, address: string, replacing?: string): Promise<IssuedCode> {
   return parts.store.transaction(async (tx) => {
     const signIn = await lockAddress(tx, parts.settings, address);
     const now = tx.now().getTime();
-    const serial = liveCode(signIn, now)?.serial;
+    const replaced = liveCode(signIn, now);
+    const serial = replaced?.serial;
     if (serial && serial !== replacing) return { serial };
 
     const waitMs = waitFor(signIn.codesSentAt, CODES, now);
@@ -65,16 +67,20 @@ export function issueCode(
       code,
       codesSentAt: [...counted(signIn.codesSentAt, CODES, now), now],
     });
-    return { serial: code.serial, digits };
+    return { serial: code.serial, digits, replaced };
   });
 }
 
 /** Undoes `issueCode` for a code that could not be sent. */
-export function withdrawCode(parts: Parts, address: string, serial?: string): Promise<void> {
+export function withdrawCode(
+  parts: Parts,
+  address: string,
+  { serial, replaced = null }: IssuedCode,
+): Promise<void> {
   return parts.store.transaction(async (tx) => {
     const { id, code, codesSentAt } = await lockAddress(tx, parts.settings, address);
     if (code?.serial !== serial) return;
-    await tx.signIns.update(id, { code: null, codesSentAt: codesSentAt.slice(0, -1) });
+    await tx.signIns.update(id, { code: replaced, codesSentAt: codesSentAt.slice(0, -1) });
   });
 }
 

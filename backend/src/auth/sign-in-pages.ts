@@ -17,6 +17,10 @@ function hiddenFields(fields: Record<string, string | undefined>): Html[] {
   );
 }
 
+function firstPageUrl(authorization: AuthorizationRequest): string {
+  return `/auth/authorize?${new URLSearchParams(authorization).toString()}`;
+}
+
 function problemLine(...sentences: (string | false | undefined)[]): Html {
   return html`<p id="problem" class="problem" role="alert">
     ${sentences.filter(Boolean).join(' ')}
@@ -66,7 +70,6 @@ export function codePage(
 ): Html {
   const texts = SIGN_IN_TEXTS[language];
   const carried = hiddenFields({ ...authorization, address, serial });
-  const startAgain = `/auth/authorize?${new URLSearchParams(authorization).toString()}`;
   return page(
     language,
     texts.codeTitle,
@@ -91,11 +94,21 @@ export function codePage(
         ${carried}
         <button class="quiet">${texts.sendAgain}</button>
       </form>
-      <a class="quiet" href="${startAgain}">${texts.changeAddress}</a>`,
+      <a class="quiet" href="${firstPageUrl(authorization)}">${texts.changeAddress}</a>`,
   );
 }
 
 export function brokenLinkPage(language: Language): Html {
   const texts = SIGN_IN_TEXTS[language];
   return page(language, texts.brokenTitle, html`<p>${texts.brokenLead}</p>`);
+}
+
+export function busyPage({ authorization, language }: Visit): Html {
+  const texts = SIGN_IN_TEXTS[language];
+  return page(
+    language,
+    texts.busyTitle,
+    html`<p>${texts.busyLead}</p>
+      <a class="quiet" href="${firstPageUrl(authorization)}">${texts.tryAgain}</a>`,
+  );
 }

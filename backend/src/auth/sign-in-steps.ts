@@ -41,11 +41,11 @@ export async function sendCode(parts: Parts, visit: Visit, form: SignInForm): Pr
     if (digits) await sendMessage(parts, address, codeMessage(visit.language, digits));
   } catch (error) {
     parts.log.error({ err: error }, 'sign-in code not sent');
-    await withdrawCode(parts, address, outcome.serial);
-    return {
-      page: addressPage(parts.settings, visit, { typed, problem: 'not_sent' }),
-      status: 503,
-    };
+    await withdrawCode(parts, address, outcome);
+    const page = outcome.replaced
+      ? codePage(visit, { address, serial: outcome.replaced.serial, problem: 'not_sent_again' })
+      : addressPage(parts.settings, visit, { typed, problem: 'not_sent' });
+    return { page, status: 503 };
   }
   return askForCode(visit, { address, ...outcome });
 }
