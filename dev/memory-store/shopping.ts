@@ -33,6 +33,7 @@ export function shoppingTables(db: Database): Immediate<ShoppingTables> {
     },
     supportRequests: {
       ...supportRequests.byId,
+      deleteAbout: (orderNumber) => supportRequests.deleteWhere({ orderNumber }),
       deleteFrom: (email) => supportRequests.deleteWhere({ email }),
     },
   };

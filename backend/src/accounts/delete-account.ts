@@ -52,6 +52,7 @@ async function anonymize(tx: Transaction, order: OrderRow): Promise<void> {
     searchText: fold(order.number),
   };
   await tx.orders.update(order.id, nothingPersonal);
+  await tx.supportRequests.deleteAbout(order.number);
 
   for (const event of await tx.events.of(order.id)) {
     const actorId = event.actorId === order.profileId ? null : event.actorId;

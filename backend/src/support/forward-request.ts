@@ -1,4 +1,3 @@
-import { normalizeCode } from '@jabita/core/codes';
 import type { Parts } from '../parts';
 
 /** A job. */
@@ -10,7 +9,7 @@ export async function forwardSupportRequest(
   if (!request) return;
 
   const { email, message, orderNumber } = request;
-  const about = orderNumber ? ` · ${normalizeCode(orderNumber)}` : '';
+  const about = orderNumber ? ` · ${orderNumber}` : '';
   await mailer.send({
     to: settings.supportEmail,
     replyTo: email,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { supportRequest } from '@jabita/core/api/support';
+import { normalizeCode } from '@jabita/core/codes';
 import { OPEN, type Api } from '../http/api';
 import { RATE_LIMITS } from '../http/rate-limits';
 import type { Parts } from '../parts';
@@ -10,8 +11,9 @@ export function supportRoutes(app: Api, { store }: Parts): void {
     { config: { ...OPEN, rateLimit: RATE_LIMITS.support }, schema: { body: supportRequest } },
     async ({ body }, reply) => {
       const id = randomUUID();
+      const orderNumber = normalizeCode(body.orderNumber ?? '') || null;
       await store.transaction(async (tx) => {
-        await tx.supportRequests.insert({ ...body, id, orderNumber: body.orderNumber || null });
+        await tx.supportRequests.insert({ ...body, id, orderNumber });
         tx.queue({ name: 'forward_support_request', id });
       });
       return reply.code(202).send({});

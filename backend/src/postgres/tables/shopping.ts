@@ -29,6 +29,8 @@ export function shoppingTables(db: Db): ShoppingTables {
     },
     supportRequests: {
       ...rowsOf(db, supportRequests),
+      deleteAbout: (orderNumber) =>
+        run(db.delete(supportRequests).where(eq(supportRequests.orderNumber, orderNumber))),
       deleteFrom: (email) =>
         run(db.delete(supportRequests).where(eq(supportRequests.email, email))),
     },
