@@ -11,6 +11,8 @@ export interface Message {
   language: Language;
   subject: string;
   heading: string;
+  /** Stands under the heading in a mail. The subject must hold it too. */
+  subheading?: string;
   paragraphs: string[];
   /** Shown large in a mail. The subject must hold it too. */
   code?: string;
@@ -18,8 +20,8 @@ export interface Message {
   quote?: string | null;
   /** What the reader needs in order to act. An SMS has these too. */
   facts?: MessageRow[];
-  /** Too long for an SMS. */
-  receipt?: MessageRow[];
+  /** An SMS has only its strong rows. */
+  receipt?: { title: string; rows: MessageRow[] };
   link?: { label: string; url: string };
 }
 
@@ -31,9 +33,14 @@ export function asText({ subject, paragraphs, quote, facts, receipt, link }: Mes
     ...paragraphs,
     quote && `«${quote}»`,
     lines(facts),
-    lines(receipt),
+    receipt && `${receipt.title}\n${lines(receipt.rows)}`,
     link && `${link.label}: ${link.url}`,
   ]
     .filter(Boolean)
     .join('\n\n');
+}
+
+export function asSms({ receipt, facts = [], ...message }: Message): string {
+  const totals = receipt?.rows.filter(({ strong }) => strong) ?? [];
+  return asText({ ...message, facts: [...facts, ...totals] });
 }

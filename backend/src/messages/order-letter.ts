@@ -3,6 +3,7 @@ import { CUBA_ZONE, formatDayAndTime } from '@jabita/core/dates';
 import { appPaths } from '@jabita/core/links';
 import { formatMoney } from '@jabita/core/money';
 import { isFailedAttempt } from '@jabita/core/order-moves';
+import { isUnpaid } from '@jabita/core/order-status';
 import { nameIn, type Language } from '@jabita/core/preferences';
 import { firstName } from '@jabita/core/text';
 import { transferAccountFor } from '../settings/offered-methods';
@@ -33,6 +34,11 @@ export class OrderLetter {
   aboutEvent(event: EventRow): Message {
     const { texts, order } = this;
     const topic = topicOf(event);
+    // Mail can be held up for days, and must not ask for money that the order no longer takes.
+    if (isUnpaid(event.status) && !isUnpaid(order.status)) {
+      return { ...this.about(topic, []), paragraphs: [texts.nothingToPay] };
+    }
+
     const { cents = 0, points = 0 } = event.givenBack ?? {};
     const news = [
       cents > 0 && texts.moneyBack(this.money(cents)),
@@ -46,7 +52,7 @@ export class OrderLetter {
       ),
       quote: event.note,
       facts: topic === 'awaiting_transfer' ? this.transferDetails() : this.missingItems(event),
-      receipt: topic === 'paid' ? this.receipt() : undefined,
+      receipt: topic === 'paid' ? { title: texts.receipt, rows: this.receipt() } : undefined,
     };
   }
 
@@ -57,6 +63,7 @@ export class OrderLetter {
   private about(topic: Topic, news: string[]): Message {
     const { texts, order, language } = this;
     const wording = texts.topics[topic];
+    const subheading = `${texts.labels.order} ${order.number}`;
     const lead = wording.lead({
       recipient: firstName(order.addressSnapshot?.fullName ?? ''),
       payBy: formatDayAndTime(order.payBy, language, CUBA_ZONE),
@@ -64,8 +71,9 @@ export class OrderLetter {
     });
     return {
       language,
-      subject: `${texts.labels.order} ${order.number}: ${wording.heading}`,
-      heading: `${wording.heading} · ${order.number}`,
+      subject: `${subheading}: ${wording.heading}`,
+      heading: wording.heading,
+      subheading,
       paragraphs: [lead, ...news],
       link: {
         label: texts.labels.open,

@@ -13,6 +13,8 @@ export interface OrderFacts {
 
 interface OrderTexts {
   topics: Record<Topic, { heading: string; lead(facts: OrderFacts): string }>;
+  nothingToPay: string;
+  receipt: string;
   moneyBack(amount: string): string;
   pointsBack(points: number): string;
   pointsEarned(points: number): string;
@@ -48,7 +50,7 @@ const es: OrderTexts = {
     paid: {
       heading: 'Pagado',
       lead: ({ recipient, expectedBy }) =>
-        `¡Gracias! Llegará a casa de ${recipient} antes del ${expectedBy}, hora de Cuba. Este es tu recibo.`,
+        `¡Gracias! Llegará a casa de ${recipient} antes del ${expectedBy}, hora de Cuba.`,
     },
     preparing: {
       heading: 'En preparación',
@@ -83,6 +85,8 @@ const es: OrderTexts = {
         'Nos llegó un pago que este pedido no puede usar: vino tarde, repetido o por otro importe.',
     },
   },
+  nothingToPay: 'Este aviso te llega con retraso: ya no hay nada que pagar.',
+  receipt: 'Tu recibo',
   moneyBack: (amount) => `Te devolvemos ${amount} por la misma vía con que pagaste.`,
   pointsBack: (points) => `Puntos que vuelven a tu cuenta: ${points}.`,
   pointsEarned: (points) => `Ganaste ${points} puntos para tu próximo pedido.`,
@@ -120,7 +124,7 @@ const en: OrderTexts = {
     paid: {
       heading: 'Paid',
       lead: ({ recipient, expectedBy }) =>
-        `Thank you! It will reach ${recipient} by ${expectedBy}, Cuba time. This is your receipt.`,
+        `Thank you! It will reach ${recipient} by ${expectedBy}, Cuba time.`,
     },
     preparing: {
       heading: 'Being prepared',
@@ -151,6 +155,8 @@ const en: OrderTexts = {
         'A payment arrived that this order cannot use: it came late, twice or in another amount.',
     },
   },
+  nothingToPay: 'This message reaches you late: there is nothing to pay any more.',
+  receipt: 'Your receipt',
   moneyBack: (amount) => `We are refunding ${amount} the same way you paid.`,
   pointsBack: (points) => `Points returned to your account: ${points}.`,
   pointsEarned: (points) => `You earned ${points} points toward your next order.`,

@@ -1,6 +1,6 @@
 import type { Parts } from '../parts';
 import { asHtml } from './mail-html';
-import { asText, type Message } from './message';
+import { asSms, asText, type Message } from './message';
 
 export function isEmail(address: string): boolean {
   return address.includes('@');
@@ -12,6 +12,6 @@ export async function sendMessage(parts: Parts, to: string, message: Message): P
     const html = asHtml(message, parts.settings.operatorName);
     await parts.mailer.send({ to, subject: message.subject, text: asText(message), html });
   } else {
-    await parts.sms?.send(to, asText({ ...message, receipt: undefined }));
+    await parts.sms?.send(to, asSms(message));
   }
 }
