@@ -2,6 +2,7 @@ import type { Address } from '@jabita/core/api/recipients';
 import { CODE_LENGTH, normalizeCode, ORDER_NUMBER_PREFIX } from '@jabita/core/codes';
 import { parseCubanPhone } from '@jabita/core/phone';
 import { fold } from '@jabita/core/text';
+import { isEmail } from '../messages/send-message';
 import type { ProfileRow } from '../store/accounts';
 
 export function searchTextOf(number: string, address: Address, sender: ProfileRow): string {
@@ -15,6 +16,7 @@ export function searchTextOf(number: string, address: Address, sender: ProfileRo
 export function searchWordsOf(typed: string): string[] {
   const phone = parseCubanPhone(typed);
   if (phone) return [phone];
+  if (isEmail(typed)) return [fold(typed)];
 
   const code = normalizeCode(typed);
   const isOrderNumber =
