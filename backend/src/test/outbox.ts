@@ -15,3 +15,7 @@ export function createOutbox() {
     sms: { send: (to, text) => send({ to, text }) },
   };
 }
+
+export function withSubject(news, messages) {
+  return messages.filter(({ subject }) => subject.endsWith(`: ${news}`));
+}

@@ -66,6 +66,16 @@ export function asSender(client, shop) {
     reload: (order) => client.get(`/orders/${order.id}`),
     timeline: async (order) =>
       (await client.get(`/orders/${order.id}/events`)).map(({ status }) => status),
+    /** Oldest first, as `[reason, delta]`. */
+    ledger: async () =>
+      (await client.get('/me/points?limit=100')).items
+        .map(({ reason, delta }) => [reason, delta])
+        .reverse(),
+    /** Sends the mail that is due, and gives what this sender has had. */
+    async inbox() {
+      await shop.runJobs();
+      return shop.outbox.to(client.address);
+    },
     balance: async () => (await client.get('/me')).pointsBalance,
   };
   return sender;
@@ -79,6 +89,27 @@ export function asStaff(client) {
     ...client,
     move,
     reload,
+
+    markMissing: (order, counts, note) =>
+      client.call('PUT', `/staff/orders/${order.id}/missing`, {
+        items: counts.map(([{ id }, missingQty]) => ({ productId: id, missingQty })),
+        note,
+      }),
+
+    recordStray: (order, amountCents, key = randomUUID()) =>
+      client.call(
+        'POST',
+        `/staff/orders/${order.id}/stray-transfers`,
+        { amountCents, currency: order.currency },
+        { 'idempotency-key': key },
+      ),
+
+    addNote(order, { note, photo }) {
+      const form = new FormData();
+      if (note !== undefined) form.set('note', note);
+      if (photo) form.set('photo', new Blob([photo], { type: 'image/jpeg' }), 'door.jpg');
+      return client.call('POST', `/staff/orders/${order.id}/notes`, form);
+    },
 
     /** Presses the next-step button until the order has the status. */
     async advance(order, status = 'delivered') {

@@ -19,6 +19,8 @@ import { openTestStore } from './stores';
 
 export const PUBLIC_URL = 'https://shop.jabita.test';
 
+export const WITH_SMS = { SMS_URL: 'http://127.0.0.1/send?to={to}&text={text}' };
+
 const someAddress = () => `${randomUUID()}@example.com`;
 
 /** A whole shop of the test's own, closed when the test ends. `variables` changes its settings. */
@@ -97,4 +99,11 @@ export async function openShop(variables) {
     },
   };
   return shop;
+}
+
+/** A shop with its usual cast: a sender who reads English, and a member of staff. */
+export async function openShopWithPeople(senderChoices) {
+  const shop = await openShop();
+  const sender = await shop.sender({ language: 'en', ...senderChoices });
+  return { shop, gateway: shop.gateway, sender, staff: await shop.staff() };
 }
