@@ -22,6 +22,8 @@ export default defineConfig({
           include: [API_TESTS],
           exclude: [POSTGRES_ONLY, STORELESS],
           provide: { store: 'memory' },
+          // Each test opens a shop of its own, so a worker need load the server only once.
+          isolate: false,
         },
       },
       {
@@ -31,6 +33,7 @@ export default defineConfig({
           include: [API_TESTS],
           exclude: [STORELESS],
           provide: { store: 'postgres' },
+          isolate: false,
           globalSetup: 'backend/src/test/migrated-template.ts',
         },
       },

@@ -19,6 +19,10 @@ export async function query(databaseUrl, text, values) {
 export async function createDatabase(template = 'template0') {
   const name = `jabita_test_${randomBytes(6).toString('hex')}`;
   await query(SERVER_URL, `create database ${name} template ${template}`);
+  return databaseNamed(name);
+}
+
+export function databaseNamed(name) {
   return {
     name,
     url: Object.assign(new URL(SERVER_URL), { pathname: name }).href,

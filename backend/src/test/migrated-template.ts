@@ -2,8 +2,9 @@ import { createLog } from '../log';
 import { openPostgresStore } from '../postgres/postgres-store';
 import { createClock } from './clock';
 import { createDatabase } from './databases';
+import { dropWithSpares } from './spare-databases';
 
-/** Migrates once a run. Each test then copies the result. */
+/** Migrates once a run. Each worker then copies the result. */
 export default async function setup(project) {
   const template = await createDatabase();
   const store = await openPostgresStore(template.url, {
@@ -12,5 +13,5 @@ export default async function setup(project) {
   });
   await store.close();
   project.provide('template', template.name);
-  return template.drop;
+  return () => dropWithSpares(template.name);
 }

@@ -4,7 +4,7 @@ import { inject, vi } from 'vitest';
 import { workerOptions } from '../postgres/job-queue';
 import { createPool } from '../postgres/pool';
 import { openPostgresStore } from '../postgres/postgres-store';
-import { createDatabase } from './databases';
+import { borrowDatabase } from './spare-databases';
 
 function openInMemory({ clock }) {
   const store = createMemoryStore(clock);
@@ -17,7 +17,7 @@ function openInMemory({ clock }) {
 }
 
 async function openOnPostgres({ clock, log }) {
-  const database = await createDatabase(inject('template'));
+  const database = await borrowDatabase(inject('template'));
   const store = await openPostgresStore(database.url, { clock, log });
   const workerPool = createPool(database.url, 2, log);
   return {
@@ -31,7 +31,7 @@ async function openOnPostgres({ clock, log }) {
     },
     async close() {
       await Promise.all([store.close(), workerPool.end()]);
-      await database.drop();
+      database.giveBack();
     },
   };
 }
