@@ -37,6 +37,8 @@ input{padding:0 16px;border:1px solid var(--textMuted);background:none;color:inh
 input[name=code]{font-size:1.5rem;font-weight:800;letter-spacing:.3em;text-align:center}
 input[aria-invalid=true]{border-color:var(--danger)}
 :focus-visible{outline:2px solid var(--link);outline-offset:1px}
+input:focus-visible{outline-offset:-1px}
+input[aria-invalid=true]:focus-visible{outline-color:var(--danger)}
 button{margin-top:12px;border:0;color:var(--onFill);cursor:pointer;
 background:linear-gradient(90deg,var(--fill),var(--fillDeep))}
 button:active{opacity:.8}
@@ -45,6 +47,7 @@ font-weight:800;text-align:center;text-decoration:none}
 .problem,.small{margin:8px 0 0;font-size:.875rem}
 .problem{color:var(--danger)}
 .small{margin-top:16px;text-align:center}
+form+.small a{padding:13px 4px}
 article h2{margin:24px 0 0;font-size:1.0625rem}
 article ul{margin:0;padding-left:20px;color:var(--textSoft)}
 article li{margin-top:8px}
