@@ -1,0 +1,53 @@
+import { LANGUAGES, type Language } from '@jabita/core/preferences';
+import { I18n } from 'i18n-js';
+import { account } from './texts/account';
+import { cart } from './texts/cart';
+import { checkout } from './texts/checkout';
+import { common } from './texts/common';
+import { errors, fields } from './texts/errors';
+import { order } from './texts/order';
+import { screens } from './texts/screens';
+import { shop } from './texts/shop';
+import { staffCatalog } from './texts/staff-catalog';
+import { staffOrders } from './texts/staff-orders';
+import { staffPayments } from './texts/staff-payments';
+import { tracking } from './texts/tracking';
+import { welcome } from './texts/welcome';
+
+export const AREAS = {
+  account,
+  cart,
+  checkout,
+  common,
+  errors,
+  fields,
+  order,
+  screens,
+  shop,
+  staffCatalog,
+  staffOrders,
+  staffPayments,
+  tracking,
+  welcome,
+};
+
+type Plural = { one: string; other: string };
+type PathsOf<Texts> = {
+  [Key in keyof Texts & string]: Texts[Key] extends string | Plural
+    ? Key
+    : `${Key}.${PathsOf<Texts[Key]>}`;
+}[keyof Texts & string];
+
+export type TextKey = PathsOf<{ [Area in keyof typeof AREAS]: (typeof AREAS)[Area]['es'] }>;
+
+/** `count` also chooses between a plural's `one` and `other`. */
+export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
+
+const i18n = new I18n();
+for (const [area, texts] of Object.entries(AREAS)) {
+  for (const language of LANGUAGES) i18n.store({ [language]: { [area]: texts[language] } });
+}
+
+export function translator(language: Language): Translate {
+  return (key, values) => i18n.t(key, { ...values, locale: language });
+}
