@@ -1,0 +1,36 @@
+import type { Page } from '@jabita/core/api/paging';
+import type { SerializedError } from '@reduxjs/toolkit';
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { Http, Request } from '../services/http';
+import type { Failure } from '../types/failure';
+
+export interface StoreServices {
+  http: Http;
+}
+
+const baseQuery: BaseQueryFn<Request, unknown, Failure> = (request, { extra }) =>
+  (extra as StoreServices).http(request);
+
+/** Each subject adds its own endpoints, in `*-api.ts`. */
+export const api = createApi({
+  baseQuery,
+  // `Orders` is everything that a change to an order can outdate, points and refunds included.
+  tagTypes: ['Catalog', 'Cart', 'Recipients', 'Orders'],
+  // What was read stays until something newer replaces it, and each look asks for something newer.
+  keepUnusedDataFor: Infinity,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
+
+/** The `infiniteQueryOptions` of any list that the API gives in pages. */
+export const BY_CURSOR = {
+  initialPageParam: '',
+  getNextPageParam: (page: Page<unknown>): string | null => page.nextCursor,
+};
+
+/** RTK Query also reports what an endpoint's own code throws. */
+export function asFailure(error: Failure | SerializedError): Failure {
+  return 'message' in error ? { code: 'internal' } : (error as Failure);
+}

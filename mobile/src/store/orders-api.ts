@@ -1,0 +1,31 @@
+import type { Order, OrderDetail, OrderEvent } from '@jabita/core/api/orders';
+import type { Page } from '@jabita/core/api/paging';
+import { dataUrlOf } from '../services/data-url';
+import { api, BY_CURSOR } from './api';
+
+export const ordersApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    orders: build.infiniteQuery<Page<Order>, void, string>({
+      infiniteQueryOptions: BY_CURSOR,
+      query: ({ pageParam: cursor }) => ({ url: '/orders', params: { cursor } }),
+      providesTags: ['Orders'],
+    }),
+    order: build.query<OrderDetail, string>({
+      query: (id) => ({ url: `/orders/${id}` }),
+      providesTags: ['Orders'],
+    }),
+    orderEvents: build.query<OrderEvent[], string>({
+      query: (id) => ({ url: `/orders/${id}/events` }),
+      providesTags: ['Orders'],
+    }),
+    // Kept in this account's store and not in the picture cache, so that sign-out forgets it.
+    photo: build.query<string, string>({
+      query: (url) => ({ url, responseType: 'blob' }),
+      transformResponse: dataUrlOf,
+      keepUnusedDataFor: 300,
+    }),
+  }),
+});
+
+export const { useOrdersInfiniteQuery, useOrderQuery, useOrderEventsQuery, usePhotoQuery } =
+  ordersApi;

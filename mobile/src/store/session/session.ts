@@ -1,0 +1,98 @@
+import type { Session as OpenedSession } from '@jabita/core/api/accounts';
+import { loadCredentials, saveCredentials, type Credentials } from '../../services/credentials';
+import { revokeToken } from '../../services/http';
+import { accountApi } from '../account-api';
+import { devicePreferred } from '../device';
+import { selectAppearance, selectLanguage } from '../profile';
+import { dropSavedQueries } from '../saving/saved-state';
+import type { State, Thunk } from '../store';
+import { toastShown } from '../toast';
+import { adoptVisit } from './adopt-visit';
+import { openAccount, type Account } from './open-account';
+
+/** Knows who is using the app, and replaces their `Account` when that changes. */
+export class Session {
+  private account?: Account;
+  private credentials: Credentials | null = null;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly apiUrl: string) {}
+
+  current = (): Account | undefined => this.account;
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  async start(): Promise<void> {
+    this.credentials = await loadCredentials();
+    this.show(await this.open());
+  }
+
+  stop(): void {
+    this.account?.close();
+  }
+
+  signIn({ token, profile }: OpenedSession): Promise<void> {
+    return this.switchTo({ token, profileId: profile.id }, (visit) => (dispatch) => {
+      dispatch(
+        accountApi.util.upsertQueryEntries([
+          { endpointName: 'profile', arg: undefined, value: profile },
+        ]),
+      );
+      dispatch(adoptVisit(visit));
+    });
+  }
+
+  /** Forgets the account at once, with or without a connection. */
+  signOut(): Promise<void> {
+    if (this.credentials) revokeToken(this.apiUrl, this.credentials.token);
+    return this.forget();
+  }
+
+  /** For a session that the server has already ended. */
+  async forget(): Promise<void> {
+    if (!this.credentials) return;
+    await this.switchTo(null, (last) => (dispatch) => {
+      dispatch(
+        devicePreferred({ language: selectLanguage(last), appearance: selectAppearance(last) }),
+      );
+    });
+  }
+
+  /** After a crash, which a damaged copy of the server's data may have caused. Edits are kept. */
+  async restartAfresh(): Promise<void> {
+    this.stop();
+    await dropSavedQueries();
+    this.show(await this.open());
+  }
+
+  private async expire(): Promise<void> {
+    if (!this.credentials) return;
+    await this.forget();
+    this.account?.store.dispatch(toastShown({ failure: { code: 'unauthorized' } }));
+  }
+
+  private open(): Promise<Account> {
+    return openAccount(this.apiUrl, this.credentials, () => void this.expire());
+  }
+
+  private async switchTo(
+    credentials: Credentials | null,
+    carryOver: (last: State) => Thunk,
+  ): Promise<void> {
+    const last = this.account?.store.getState();
+    this.stop();
+    this.credentials = credentials;
+    await saveCredentials(credentials);
+    const account = await this.open();
+    if (last) account.store.dispatch(carryOver(last));
+    this.show(account);
+  }
+
+  private show(account: Account): void {
+    this.account = account;
+    for (const listener of this.listeners) listener();
+  }
+}
