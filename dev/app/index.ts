@@ -1,0 +1,6 @@
+import { createApp } from '@jabita/mobile/src/create-app';
+import { registerRootComponent } from 'expo';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:4000';
+
+registerRootComponent(createApp({ apiUrl }));

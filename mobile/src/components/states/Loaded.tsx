@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useOnReturn } from '../../hooks/use-on-return';
+import { selectIsOnline } from '../../store/connection';
+import { useAppSelector } from '../../store/store';
+import { layout } from '../../theme/layout';
+import { LastUpdated } from './LastUpdated';
+import { Pending } from './Pending';
+import type { Query } from './query';
+
+interface Props<Data> {
+  query: Query<Data>;
+  /** For a screen whose own header needs the data: stands above the skeleton or the error. */
+  headerMeanwhile?: ReactNode;
+  children(data: Data): ReactNode;
+}
+
+/** Owns a screen's skeleton, its error and retry, its "Last updated", and refetching on return. */
+export function Loaded<Data>({ query, headerMeanwhile, children }: Props<Data>): ReactNode {
+  const { currentData: data, error, fulfilledTimeStamp = 0 } = query;
+  const isOnline = useAppSelector(selectIsOnline);
+  const refetch = (): unknown => query.refetch();
+  useOnReturn(refetch);
+
+  if (data === undefined) {
+    return (
+      <>
+        {headerMeanwhile}
+        <Pending query={query} />
+      </>
+    );
+  }
+  return (
+    <>
+      <View style={layout.fill}>{children(data)}</View>
+      {(!isOnline || error) && (
+        <LastUpdated at={new Date(fulfilledTimeStamp)} isOffline={!isOnline} onRetry={refetch} />
+      )}
+    </>
+  );
+}

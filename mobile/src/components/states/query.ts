@@ -1,0 +1,11 @@
+import type { SerializedError } from '@reduxjs/toolkit';
+import type { Failure } from '../../types/failure';
+
+/** What any of RTK Query's hooks gives. */
+export interface Query<Data = unknown> {
+  currentData?: Data;
+  error?: Failure | SerializedError;
+  isFetching: boolean;
+  fulfilledTimeStamp?: number;
+  refetch(): unknown;
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space, type Space } from '../../theme/tokens';
+
+interface Props extends ViewProps {
+  gap?: Space;
+  /** Pushes the children to the two ends. */
+  spread?: boolean;
+  wrap?: boolean;
+}
+
+export function Row({ gap = 'sm', spread, wrap, style, ...rest }: Props): ReactNode {
+  return (
+    <View
+      style={[styles.row, { gap: space[gap] }, spread && styles.spread, wrap && styles.wrap, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+});

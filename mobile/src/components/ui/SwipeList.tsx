@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { SwipeListView } from 'react-native-swipe-list-view';
+import { useWording } from '../../i18n/wording';
+import { pageContent } from '../../theme/layout';
+import { themedStyles } from '../../theme/theme';
+import { pictureSize, radius } from '../../theme/tokens';
+import { IconButton } from './IconButton';
+
+const REVEALED = pictureSize.xl;
+
+interface Props<Item> {
+  items: Item[];
+  keyOf(item: Item): string;
+  /** An opaque card, with a visible delete button of its own for those who do not swipe. */
+  renderItem(item: Item): ReactNode;
+  onDelete(item: Item): void;
+  header?: ReactElement;
+  footer?: ReactElement;
+}
+
+export function SwipeList<Item>({
+  items,
+  keyOf,
+  renderItem,
+  onDelete,
+  header,
+  footer,
+}: Props<Item>): ReactNode {
+  const styles = useStyles();
+  const { t } = useWording();
+  return (
+    <SwipeListView
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View>{renderItem(item)}</View>}
+      renderHiddenItem={({ item }, rows) => (
+        <View style={styles.behind} aria-hidden>
+          <IconButton
+            icon="trash"
+            color="danger"
+            label={t('common.delete')}
+            tabIndex={-1}
+            style={styles.delete}
+            onPress={() => {
+              rows[keyOf(item)]?.closeRow();
+              onDelete(item);
+            }}
+          />
+        </View>
+      )}
+      rightOpenValue={-REVEALED}
+      disableRightSwipe
+      // The end of a mouse drag counts as a press.
+      closeOnRowPress={false}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      contentContainerStyle={pageContent}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  behind: {
+    flex: 1,
+    alignItems: 'flex-end',
+    margin: 1,
+    borderRadius: radius.card,
+    backgroundColor: colors.dangerWash,
+  },
+  delete: { flex: 1, width: REVEALED },
+}));

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { useColors } from '../../theme/theme';
+import { typography, type TextVariant } from '../../theme/tokens';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  centered,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      style={[styles[variant], { color: colors[color] }, centered && styles.centered, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });

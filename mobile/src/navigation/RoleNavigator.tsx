@@ -1,0 +1,62 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { useShell } from '../hooks/use-shell';
+import type { TextKey } from '../i18n/translate';
+import { useWording } from '../i18n/wording';
+import type { Account } from '../store/session/open-account';
+import { useColors } from '../theme/theme';
+import type { StackRoutes } from '../types/routes';
+import { linkingFor } from './linking';
+import { RoleStack } from './RoleStack';
+import type { ScreenMap } from './screen-map';
+import { ToastHost } from './ToastHost';
+import type { Whereabouts } from './whereabouts';
+
+// Off by default on the web, where a tab that was left would stay within a screen reader's reach.
+enableScreens();
+
+function isNewcomer({ isSignedIn, store }: Account): boolean {
+  return !isSignedIn && !store.getState().choices.isBrowsing;
+}
+
+export function RoleNavigator({
+  screens,
+  whereabouts,
+}: {
+  screens: ScreenMap;
+  whereabouts: Whereabouts;
+}): ReactNode {
+  const { t } = useWording();
+  const { account } = useShell();
+  const { page } = useColors();
+  const container = useNavigationContainerRef<StackRoutes>();
+  const linking = useMemo(() => linkingFor(screens, () => isNewcomer(account)), [screens, account]);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+  const notePlace = (): void => whereabouts.note(account, container.getRootState());
+
+  return (
+    <NavigationContainer
+      ref={container}
+      theme={theme}
+      linking={linking}
+      initialState={whereabouts.startFor(account)}
+      documentTitle={{
+        formatter: (_options, route) =>
+          `${t(`screens.${route?.name ?? 'Home'}` as TextKey)} · Jabita`,
+      }}
+      onReady={notePlace}
+      onStateChange={notePlace}
+    >
+      <RoleStack screens={screens} startsAtWelcome={isNewcomer(account)} />
+      <ToastHost />
+    </NavigationContainer>
+  );
+}
