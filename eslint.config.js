@@ -48,4 +48,9 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
   },
   { files: ['**/*.cjs', 'mobile/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Playwright reads a fixture's needs from its first parameter, even when it has none.
+  {
+    files: ['test/browser/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 );
