@@ -13,6 +13,8 @@ export const size = {
   column: 720,
   dialog: 440,
   sidebar: 220,
+  /** A list that stands beside its detail. */
+  pane: 400,
   /** From this width on, a sidebar replaces the tab bar. */
   wideScreen: 768,
 } as const;

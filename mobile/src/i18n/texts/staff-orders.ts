@@ -1,3 +1,16 @@
 import { bilingual } from '../bilingual';
 
-export const staffOrders = bilingual({}, {});
+export const staffOrders = bilingual(
+  {
+    photoProblem: {
+      denied: 'Jabita no tiene permiso para usar la cámara. Dáselo en los ajustes del teléfono.',
+      unreadable: 'No pudimos leer esa foto. Prueba con otra, o guárdala como JPEG.',
+    },
+  },
+  {
+    photoProblem: {
+      denied: 'Jabita is not allowed to use the camera. Allow it in your phone’s settings.',
+      unreadable: 'We could not read that photo. Try another, or save it as JPEG.',
+    },
+  },
+);

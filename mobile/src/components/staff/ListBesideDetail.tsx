@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../theme/layout';
+import { themedStyles } from '../../theme/theme';
+import { size } from '../../theme/tokens';
+import { useHasRoomBeside } from './use-has-room-beside';
+
+interface Props {
+  list: ReactNode;
+  /** Shown only where `useHasRoomBeside` says that it fits. */
+  detail: ReactNode;
+}
+
+/** Each side is a `Screen` of its own. */
+export function ListBesideDetail({ list, detail }: Props): ReactNode {
+  const styles = useStyles();
+  const hasRoom = useHasRoomBeside();
+  return (
+    <View style={styles.panes}>
+      <View style={hasRoom ? styles.list : layout.fill}>{list}</View>
+      {hasRoom && <View style={layout.fill}>{detail}</View>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  list: { width: size.pane, borderRightWidth: 1, borderRightColor: colors.border },
+}));
