@@ -6,6 +6,7 @@ import { checkout } from './texts/checkout';
 import { common } from './texts/common';
 import { errors, fields } from './texts/errors';
 import { order } from './texts/order';
+import { payment } from './texts/payment';
 import { screens } from './texts/screens';
 import { shop } from './texts/shop';
 import { staffCatalog } from './texts/staff-catalog';
@@ -22,6 +23,7 @@ export const AREAS = {
   errors,
   fields,
   order,
+  payment,
   screens,
   shop,
   staffCatalog,

@@ -20,6 +20,7 @@ const SAVED_ENDPOINTS: Partial<Record<string, Owner>> = {
   orders: 'account',
   order: 'account',
   orderEvents: 'account',
+  transferInstructions: 'account',
 };
 
 /** Saved apart from the others, and only when `version` changes, so a tap writes a few bytes. */

@@ -1,0 +1,28 @@
+import type { HostedPayment } from '@jabita/core/api/payments';
+import { asFailure } from '../../store/api';
+import { openAttempt, useOpenAttemptMutation } from '../../store/payment-api';
+import { useAppDispatch } from '../../store/store';
+import type { Failure } from '../../types/failure';
+import { useShowHostedPage } from './use-show-hosted-page';
+
+interface Attempt {
+  isOpening: boolean;
+  page?: HostedPayment;
+  failure?: Failure;
+}
+
+/** Only a tap opens an attempt, and never an address: Back and reload must not start another. */
+export function useStartPayment(): (orderId: string) => Promise<void> {
+  const dispatch = useAppDispatch();
+  const showHostedPage = useShowHostedPage();
+  return async (orderId) => {
+    const { data: page } = await dispatch(openAttempt(orderId, { fixedCacheKey: orderId }));
+    if (page) showHostedPage(orderId, page);
+  };
+}
+
+/** The order's last attempt since the app started, whichever screen opened it. */
+export function useLastAttempt(orderId: string): Attempt {
+  const [, { isLoading, data, error }] = useOpenAttemptMutation({ fixedCacheKey: orderId });
+  return { isOpening: isLoading, page: data, failure: error && asFailure(error) };
+}
