@@ -3,7 +3,7 @@ import { SECOND } from '@jabita/core/time';
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { Failure, FailureCode, Outcome } from '../types/failure';
 
-const TIMEOUT_MS = 15 * SECOND;
+export const TIMEOUT_MS = 15 * SECOND;
 const NO_ANSWER: FailureCode[] = ['offline', 'timeout', 'unavailable'];
 
 export type Request = Pick<

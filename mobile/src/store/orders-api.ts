@@ -1,4 +1,4 @@
-import type { Order, OrderDetail, OrderEvent } from '@jabita/core/api/orders';
+import type { Order, OrderDetail, OrderEvent, ReorderReport } from '@jabita/core/api/orders';
 import type { Page } from '@jabita/core/api/paging';
 import { dataUrlOf } from '../services/data-url';
 import { api, BY_CURSOR } from './api';
@@ -17,6 +17,9 @@ export const ordersApi = api.injectEndpoints({
     orderEvents: build.query<OrderEvent[], string>({
       query: (id) => ({ url: `/orders/${id}/events` }),
       providesTags: ['Orders'],
+    }),
+    reorder: build.mutation<ReorderReport, string>({
+      query: (id) => ({ method: 'POST', url: `/orders/${id}/reorder` }),
     }),
     // Kept in this account's store and not in the picture cache, so that sign-out forgets it.
     photo: build.query<string, string>({

@@ -1,0 +1,12 @@
+import type { Order } from '@jabita/core/api/orders';
+import { createSelector } from '@reduxjs/toolkit';
+import { ordersApi } from './orders-api';
+import type { State } from './store';
+
+const selectListEntry = ordersApi.endpoints.orders.select();
+
+/** As many pages as have been read, newest first. */
+export const selectOrders = createSelector(
+  [(state: State) => selectListEntry(state).data],
+  (list): Order[] => list?.pages.flatMap((page) => page.items) ?? [],
+);
