@@ -54,7 +54,10 @@ export function accountTables(db: Database): Tables {
         const profile = session && profiles.get(session.profileId);
         return profile && { lastUsedAt: session.lastUsedAt, profile };
       },
-      deleteUnusedSince: (moment) => sessions.deleteWhere((row) => row.lastUsedAt < moment),
+      deleteUnusedSince: (moment, profileId) =>
+        sessions.deleteWhere(
+          (row) => row.lastUsedAt < moment && (!profileId || row.profileId === profileId),
+        ),
     },
     knownMailboxes: keySet(db.knownMailboxes),
     staffInvitations: keySet(db.staffInvitations),

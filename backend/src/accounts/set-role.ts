@@ -1,5 +1,7 @@
 import type { Role } from '@jabita/core/api/accounts';
+import { before } from '@jabita/core/time';
 import { addressKey, lockAddress } from '../auth/addresses';
+import { IDLE_LIFE_MS } from '../auth/sessions';
 import type { Parts } from '../parts';
 
 /** For the operator's command line. With no account yet, the role waits for the first sign-in. */
@@ -12,6 +14,8 @@ export function setRole(
     await lockAddress(tx, settings, address);
     const profile = await tx.profiles.bySubject(address);
     if (profile) {
+      // A sender's longer life must not bring back a session that ended while they were staff.
+      await tx.sessions.deleteUnusedSince(before(tx.now(), IDLE_LIFE_MS[profile.role]), profile.id);
       await tx.profiles.update(profile.id, { role });
       tx.publish({ type: 'access', profileId: profile.id });
     } else if (role === 'staff') {

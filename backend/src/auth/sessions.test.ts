@@ -54,3 +54,12 @@ test('a grant that is revoked before the first sign-in gives no role', async () 
 
   expect((await shop.sender({ address })).profile.role).toBe('sender');
 });
+
+test('a staff session that has ended stays ended when the role is revoked', async () => {
+  const { shop, sender, staff } = await openShopWithPeople();
+  shop.clock.advance(8 * DAY);
+
+  await setRole(shop.parts, staff.address, 'sender');
+
+  expect([await statusFor(staff), await statusFor(sender)]).toEqual([401, 200]);
+});

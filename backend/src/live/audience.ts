@@ -1,6 +1,7 @@
 import { LIVE_UNAUTHORIZED, type LiveMessage } from '@jabita/core/live';
+import { after } from '@jabita/core/time';
 import type { WebSocket } from 'ws';
-import { profileOfToken } from '../auth/sessions';
+import { IDLE_LIFE_MS, profileOfToken } from '../auth/sessions';
 import type { Parts } from '../parts';
 import type { Change } from '../store/store';
 
@@ -10,6 +11,8 @@ interface Watcher {
   token: string;
   profileId?: string;
   isStaff?: boolean;
+  /** The soonest that the session can end from disuse. */
+  trustedUntil?: Date;
   /** The newest look-up of the token. An older one may have been overtaken by a sign-out. */
   lookUp?: Promise<unknown>;
 }
@@ -34,9 +37,18 @@ export class Audience {
       if (change.type !== 'order') {
         if (concerned || !watcher.profileId) void this.identify(socket, watcher);
       } else if (concerned || watcher.isStaff) {
-        send(socket, { type: 'order', orderId: change.orderId, status: change.status });
+        this.pass(socket, watcher, {
+          type: 'order',
+          orderId: change.orderId,
+          status: change.status,
+        });
       }
     }
+  }
+
+  private pass(socket: WebSocket, watcher: Watcher, news: LiveMessage): void {
+    if (watcher.trustedUntil && this.parts.clock.now() < watcher.trustedUntil) send(socket, news);
+    else void this.identify(socket, watcher);
   }
 
   private async identify(socket: WebSocket, watcher: Watcher): Promise<void> {
@@ -48,6 +60,7 @@ export class Audience {
       if (!profile) return socket.close(LIVE_UNAUTHORIZED);
       watcher.profileId = profile.id;
       watcher.isStaff = profile.role === 'staff';
+      watcher.trustedUntil = after(this.parts.clock.now(), IDLE_LIFE_MS[profile.role]);
       send(socket, { type: 'ready' });
     } catch {
       socket.close(TRY_AGAIN_LATER);

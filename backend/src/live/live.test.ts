@@ -1,5 +1,6 @@
 import { on, once } from 'node:events';
 import { LIVE_UNAUTHORIZED } from '@jabita/core/live';
+import { DAY } from '@jabita/core/time';
 import { expect, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { setRole } from '../accounts/set-role';
@@ -87,4 +88,14 @@ test("staff who lose the role stop hearing of others' orders", async () => {
   const own = await (await shop.sender({ address: staff.address })).placeOrder();
 
   expect(await socket.next()).toEqual(news(own, 'awaiting_payment'));
+});
+
+test('a socket does not outlive a session that ends from disuse', async () => {
+  const { shop, sender, staff, watchAs } = await openLiveShop();
+  const socket = await watchAs(staff);
+
+  shop.clock.advance(7 * DAY);
+  await sender.placeOrder();
+
+  expect(await Promise.race([socket.closed, socket.next()])).toBe(LIVE_UNAUTHORIZED);
 });

@@ -77,7 +77,8 @@ export interface AccountTables {
   };
   sessions: Omit<Rows<SessionRow>, 'get'> & {
     withProfile(id: string): Promise<{ lastUsedAt: Date; profile: ProfileRow } | undefined>;
-    deleteUnusedSince(moment: Date): Promise<void>;
+    /** Everyone's, unless a profile is named. */
+    deleteUnusedSince(moment: Date, profileId?: string): Promise<void>;
   };
   /** Keyed hashes of every mailbox that has had an account. */
   knownMailboxes: KeySet;

@@ -1,4 +1,4 @@
-import { eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AccountTables, KeySet } from '../../store/accounts';
 import {
@@ -99,7 +99,10 @@ function sessionTable(db: Db): AccountTables['sessions'] {
   return {
     ...rowsOf(db, sessions),
     withProfile: (id) => first(withProfile({ id })),
-    deleteUnusedSince: (moment) => run(db.delete(sessions).where(lt(sessions.lastUsedAt, moment))),
+    deleteUnusedSince(moment, profileId) {
+      const whose = profileId ? eq(sessions.profileId, profileId) : undefined;
+      return run(db.delete(sessions).where(and(lt(sessions.lastUsedAt, moment), whose)));
+    },
   };
 }
 
