@@ -51,6 +51,7 @@ test('a button tapped twice sends one mail, and "Send again" replaces the code',
   await atOnce(2, browser.sendAgain);
 
   expect(shop.outbox.messages).toHaveLength(2);
+  expect(browser.page.body).toContain('We sent a new code');
   expect((await browser.giveCode(firstCode)).status).toBe(422);
   expect((await browser.giveCode()).status).toBe(303);
 });
@@ -64,6 +65,7 @@ test('an address gets 5 codes an hour', async () => {
 
   expect(browser.page).toMatchObject({ status: 429, headers: { 'retry-after': '3540' } });
   expect(shop.outbox.messages).toHaveLength(5);
+  expect(browser.page.body).not.toContain('We sent a new code');
   shop.clock.advance(59 * MINUTE);
   expect((await browser.sendAgain()).status).toBe(200);
 });

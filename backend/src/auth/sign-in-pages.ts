@@ -11,6 +11,13 @@ export interface Visit {
   language: Language;
 }
 
+export interface CodeForm {
+  address: string;
+  serial?: string;
+  problem?: SignInProblem;
+  wasSentAgain?: boolean;
+}
+
 function hiddenFields(fields: Record<string, string | undefined>): Html[] {
   return Object.entries(fields).map(
     ([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`,
@@ -66,14 +73,16 @@ export function addressPage(
 
 export function codePage(
   { authorization, language }: Visit,
-  { address, serial, problem }: { address: string; serial?: string; problem?: SignInProblem },
+  { address, serial, problem, wasSentAgain }: CodeForm,
 ): Html {
   const texts = SIGN_IN_TEXTS[language];
   const carried = hiddenFields({ ...authorization, address, serial });
   return page(
     language,
     texts.codeTitle,
-    html`<p>${texts.sentTo} <b>${address}</b>. ${texts.codeLead}</p>
+    html`<p>
+        ${wasSentAgain ? texts.sentAgainTo : texts.sentTo} <b>${address}</b>. ${texts.codeLead}
+      </p>
       <form method="post" action="/auth/code">
         ${carried}
         <label for="code">${texts.code}</label>

@@ -7,8 +7,8 @@ import type { Parts } from '../parts';
 import { parseAddress } from './addresses';
 import { grant } from './authorization';
 import { issueCode, tryCode, withdrawCode } from './sign-in-codes';
-import { addressPage, codePage, type Visit } from './sign-in-pages';
-import { SIGN_IN_TEXTS, type SignInProblem } from './sign-in-texts';
+import { addressPage, codePage, type CodeForm, type Visit } from './sign-in-pages';
+import { SIGN_IN_TEXTS } from './sign-in-texts';
 
 const field = z.catch(z.string(), '');
 export const signInForm = z.object({
@@ -47,7 +47,8 @@ export async function sendCode(parts: Parts, visit: Visit, form: SignInForm): Pr
       : addressPage(parts.settings, visit, { typed, problem: 'not_sent' });
     return { page, status: 503 };
   }
-  return askForCode(visit, { address, ...outcome });
+  const wasSentAgain = !form.identifier && !outcome.problem;
+  return askForCode(visit, { address, ...outcome, wasSentAgain });
 }
 
 export async function checkCode(parts: Parts, visit: Visit, form: SignInForm): Promise<StepResult> {
@@ -69,10 +70,7 @@ function refuseAddress({ settings }: Parts, visit: Visit, typed: string): StepRe
   return { page: addressPage(settings, visit, { typed, problem }), status: 422 };
 }
 
-function askForCode(
-  visit: Visit,
-  state: { address: string; serial?: string; problem?: SignInProblem; waitMs?: number },
-): StepResult {
+function askForCode(visit: Visit, state: CodeForm & { waitMs?: number }): StepResult {
   const page = codePage(visit, state);
   if (state.waitMs) return { page, status: 429, waitMs: state.waitMs };
   return { page, status: state.problem ? 422 : 200 };

@@ -5,10 +5,11 @@ const SHAPES = {
   body: "margin:0;padding:16px;font:16px/1.45 Nunito,ui-rounded,'Segoe UI',Roboto,Arial,sans-serif",
   card: 'max-width:520px;margin:auto;overflow:hidden;overflow-wrap:break-word;border:1px solid;border-radius:18px',
   hero: 'padding:20px 20px 24px',
-  code: 'padding:16px 0 16px 8px;border-radius:14px;font-size:32px;font-weight:800;letter-spacing:8px;text-align:center',
+  code: 'margin:16px 0;padding:16px 0 16px 8px;border-radius:14px;font-size:32px;font-weight:800;letter-spacing:8px;text-align:center',
   quote: 'padding:12px 16px;border-radius:14px;white-space:pre-line',
   label: 'padding:10px 12px 10px 0;border-top:1px solid;vertical-align:top',
-  value: 'padding:10px 0;border-top:1px solid;vertical-align:top;text-align:right;font-weight:800',
+  value:
+    'padding:10px 0;border-top:1px solid;vertical-align:top;text-align:right;font-weight:800;min-width:5.5em;word-break:break-word',
   button:
     'display:block;margin-top:16px;padding:14px;border-radius:14px;font-weight:800;text-align:center;text-decoration:none',
   footer: 'font-size:13px;text-align:center',
