@@ -20,7 +20,7 @@ export const size = {
 } as const;
 
 export const iconSize = { sm: 14, md: 20, lg: 24, xl: 36 } as const;
-export const pictureSize = { sm: 28, md: 52, lg: 72, xl: 88 } as const;
+export const pictureSize = { sm: 28, md: 52, lg: 72, xl: 88, tile: 140 } as const;
 
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
 

@@ -9,15 +9,17 @@ import { Icon } from './Icon';
 interface Props {
   /** A catalog picture's full address. Only its small rendition is loaded. */
   url: string | null | undefined;
-  size?: keyof typeof pictureSize;
+  /** `fill` is a square as wide as its parent. */
+  size?: keyof typeof pictureSize | 'fill';
   style?: StyleProp<ViewStyle>;
 }
 
 export function Thumbnail({ url, size = 'md', style }: Props): ReactNode {
   const styles = useStyles();
-  const side = pictureSize[size];
+  const square =
+    size === 'fill' ? styles.fill : { width: pictureSize[size], height: pictureSize[size] };
   return (
-    <View style={[styles.frame, { width: side, height: side }, style]}>
+    <View style={[styles.frame, square, style]}>
       {url ? (
         <Image
           source={thumbnailUrl(url)}
@@ -40,4 +42,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.tint,
     overflow: 'hidden',
   },
+  fill: { width: '100%', aspectRatio: 1 },
 }));
