@@ -7,11 +7,18 @@ import { common } from './texts/common';
 import { errors, fields } from './texts/errors';
 import { order } from './texts/order';
 import { payment } from './texts/payment';
+import { recipients } from './texts/recipients';
+import { rewards } from './texts/rewards';
 import { screens } from './texts/screens';
+import { settings } from './texts/settings';
 import { shop } from './texts/shop';
 import { staffCatalog } from './texts/staff-catalog';
 import { staffOrders } from './texts/staff-orders';
+import { staffPaper } from './texts/staff-paper';
 import { staffPayments } from './texts/staff-payments';
+import { staffQueue } from './texts/staff-queue';
+import { support } from './texts/support';
+import { tables } from './texts/tables';
 import { tracking } from './texts/tracking';
 import { welcome } from './texts/welcome';
 
@@ -24,11 +31,18 @@ export const AREAS = {
   fields,
   order,
   payment,
+  recipients,
+  rewards,
   screens,
+  settings,
   shop,
   staffCatalog,
   staffOrders,
+  staffPaper,
   staffPayments,
+  staffQueue,
+  support,
+  tables,
   tracking,
   welcome,
 };
