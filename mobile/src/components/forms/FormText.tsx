@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { Field, type FieldProps } from '../ui/Field';
+import { useFieldRef } from './use-field-ref';
 
 interface Props<Typed extends FieldValues, Parsed> extends FieldProps {
   control: Control<Typed, unknown, Parsed>;
@@ -20,7 +21,7 @@ export function FormText<Typed extends FieldValues, Parsed>({
   return (
     <Field
       {...props}
-      ref={ref}
+      ref={useFieldRef(ref)}
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}

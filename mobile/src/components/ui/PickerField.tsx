@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { Keyboard, StyleSheet, type View } from 'react-native';
 import { useWording } from '../../i18n/wording';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/tokens';
@@ -14,12 +14,14 @@ interface Props<Value> extends FieldWords {
   options: Option<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;
+  ref?: Ref<View>;
 }
 
 export function PickerField<Value extends string>({
   options,
   value,
   onChange,
+  ref,
   ...words
 }: Props<Value>): ReactNode {
   const { t } = useWording();
@@ -34,7 +36,12 @@ export function PickerField<Value extends string>({
 
   return (
     <FieldFrame {...words}>
-      <Tappable aria-label={`${words.label}: ${shown}`} onPress={open} style={styles.picker}>
+      <Tappable
+        ref={ref}
+        aria-label={`${words.label}: ${shown}`}
+        onPress={open}
+        style={styles.picker}
+      >
         <Text color={chosen ? 'text' : 'textMuted'} style={layout.fill}>
           {shown}
         </Text>

@@ -6,9 +6,12 @@ import type { State } from '../store';
 /** What belongs to the device outlives a sign-out. */
 export type Owner = 'device' | 'account';
 
-const SAVED_SLICES = { device: 'device', choices: 'account', edits: 'account' } satisfies Partial<
-  Record<keyof State, Owner>
->;
+const SAVED_SLICES = {
+  device: 'device',
+  choices: 'account',
+  checkout: 'account',
+  edits: 'account',
+} satisfies Partial<Record<keyof State, Owner>>;
 const SLICE_NAMES = Object.keys(SAVED_SLICES) as (keyof typeof SAVED_SLICES)[];
 
 const SAVED_ENDPOINTS: Partial<Record<string, Owner>> = {
@@ -17,11 +20,18 @@ const SAVED_ENDPOINTS: Partial<Record<string, Owner>> = {
   cart: 'account',
   favorites: 'account',
   recipients: 'account',
+  ledger: 'account',
+  friends: 'account',
   orders: 'account',
   order: 'account',
   orderEvents: 'account',
   transferInstructions: 'account',
 };
+
+/** Undefined for an endpoint whose answers are not saved. */
+export function ownerOfEndpoint(endpointName = ''): Owner | undefined {
+  return SAVED_ENDPOINTS[endpointName];
+}
 
 /** Saved apart from the others, and only when `version` changes, so a tap writes a few bytes. */
 export interface Piece {
@@ -39,8 +49,8 @@ export function piecesOf(state: State): Piece[] {
     version: state[name],
   }));
   const queries = Object.entries(state.api.queries).flatMap(([key, query]) => {
-    const { endpointName = '', originalArgs, fulfilledTimeStamp, data } = query ?? {};
-    const owner = SAVED_ENDPOINTS[endpointName];
+    const { endpointName, originalArgs, fulfilledTimeStamp, data } = query ?? {};
+    const owner = ownerOfEndpoint(endpointName);
     if (!owner || !data) return [];
     const stamp = { endpointName, originalArgs, fulfilledTimeStamp };
     return [

@@ -6,7 +6,7 @@ import { devicePreferred } from '../device';
 import { selectAppearance, selectLanguage } from '../profile';
 import { dropSavedQueries } from '../saving/saved-state';
 import type { State, Thunk } from '../store';
-import { toastShown } from '../toast';
+import { toastShown, type Toast } from '../toast';
 import { adoptVisit } from './adopt-visit';
 import { openAccount, type Account } from './open-account';
 
@@ -14,6 +14,7 @@ import { openAccount, type Account } from './open-account';
 export class Session {
   private account?: Account;
   private credentials: Credentials | null = null;
+  private deletion?: Promise<void>;
   private readonly listeners = new Set<() => void>();
 
   constructor(private readonly apiUrl: string) {}
@@ -51,13 +52,22 @@ export class Session {
     return this.forget();
   }
 
+  /** Forgets the account, with a goodbye, if this request to delete it succeeds. */
+  forgetOnceDeleted(request: Promise<unknown>, goodbye: string): void {
+    this.deletion = request.then(
+      () => this.forget({ text: goodbye }),
+      () => undefined,
+    );
+  }
+
   /** For a session that the server has already ended. */
-  async forget(): Promise<void> {
+  async forget(parting?: Toast): Promise<void> {
     if (!this.credentials) return;
     await this.switchTo(null, (last) => (dispatch) => {
       dispatch(
         devicePreferred({ language: selectLanguage(last), appearance: selectAppearance(last) }),
       );
+      if (parting) dispatch(toastShown(parting));
     });
   }
 
@@ -69,9 +79,9 @@ export class Session {
   }
 
   private async expire(): Promise<void> {
-    if (!this.credentials) return;
-    await this.forget();
-    this.account?.store.dispatch(toastShown({ failure: { code: 'unauthorized' } }));
+    // A deleted account's socket can close before the deletion is answered.
+    await this.deletion;
+    await this.forget({ failure: { code: 'unauthorized' } });
   }
 
   private open(): Promise<Account> {

@@ -1,13 +1,71 @@
 import type { ReactNode } from 'react';
+import { Loaded } from '../../../components/states/Loaded';
+import { Pending } from '../../../components/states/Pending';
+import { PullToRefresh } from '../../../components/states/PullToRefresh';
+import { Page } from '../../../components/ui/Page';
 import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
 import { TopBar } from '../../../components/ui/TopBar';
 import { useWording } from '../../../i18n/wording';
+import { useProfileQuery } from '../../../store/account-api';
+import { selectProfile } from '../../../store/profile';
+import { useFriendsInfiniteQuery, useLedgerInfiniteQuery } from '../../../store/rewards-api';
+import { useAppSelector } from '../../../store/store';
+import { BalanceHero } from './BalanceHero';
+import { FriendLine } from './FriendLine';
+import { InviteCard } from './InviteCard';
+import { LedgerLine } from './LedgerLine';
+import { PagedSection } from './PagedSection';
+
+const CENTS_PER_POINT_EARNED = 100;
 
 export default function RewardsScreen(): ReactNode {
-  const { t } = useWording();
+  const { t, money } = useWording();
+  const balance = { ...useProfileQuery(), currentData: useAppSelector(selectProfile) };
+  const friends = useFriendsInfiniteQuery();
+  const ledger = useLedgerInfiniteQuery();
+  const refetch = (): unknown =>
+    Promise.all([balance.refetch(), friends.refetch(), ledger.refetch()]);
+  const awaited = [friends, ledger].find((query) => !query.currentData);
+
   return (
     <Screen>
-      <TopBar title={t('screens.Rewards')} />
+      <Loaded
+        query={{ ...balance, refetch }}
+        headerMeanwhile={<TopBar title={t('screens.Rewards')} />}
+      >
+        {(profile) => (
+          <Page
+            hero={<BalanceHero profile={profile} />}
+            refreshControl={<PullToRefresh query={{ refetch }} />}
+          >
+            <InviteCard profile={profile} />
+            {awaited ? (
+              <Pending query={{ ...awaited, refetch }} />
+            ) : (
+              <>
+                <PagedSection
+                  title={t('rewards.friends')}
+                  emptyText={t('rewards.noFriends')}
+                  moreLabel={t('rewards.moreFriends')}
+                  query={friends}
+                  Line={FriendLine}
+                />
+                <PagedSection
+                  title={t('rewards.ledger')}
+                  emptyText={t('rewards.noEntries')}
+                  moreLabel={t('rewards.moreEntries')}
+                  query={ledger}
+                  Line={LedgerLine}
+                />
+              </>
+            )}
+            <Text variant="small" color="textMuted" centered>
+              {t('rewards.rule', { amount: money(CENTS_PER_POINT_EARNED, profile.currency) })}
+            </Text>
+          </Page>
+        )}
+      </Loaded>
     </Screen>
   );
 }

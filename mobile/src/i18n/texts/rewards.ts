@@ -1,0 +1,66 @@
+import { bilingual } from '../bilingual';
+
+export const rewards = bilingual(
+  {
+    worth: {
+      zero: 'puntos · los ganas con cada pedido entregado',
+      one: 'punto · vale %{amount} en tu próximo pedido',
+      other: 'puntos · valen %{amount} en tu próximo pedido',
+    },
+    rule: 'Ganas 1 punto por cada %{amount} de un pedido entregado. Con puntos pagas hasta la mitad de los productos.',
+    invite: 'Invita y ganen %{points} puntos cada uno',
+    inviteDetail: 'Cuando se entregue su primer pedido.',
+    code: 'código',
+    share: 'Compartir código',
+    invitation:
+      'Con Jabita le mando los mandados a mi familia en Cuba, hasta la puerta. Entra con mi código %{code} y ganamos %{points} puntos cada uno: %{url}',
+    invitationCopied: 'Invitación copiada. Pégala en un mensaje.',
+    friends: 'Tus invitados',
+    noFriends: 'Aquí verás a quienes entren con tu código.',
+    moreFriends: 'Ver más invitados',
+    unnamedFriend: 'Alguien que invitaste',
+    states: { signed_up: 'Se registró', rewarded: 'Premiado' },
+    ledger: 'Movimientos',
+    noEntries: 'Tus primeros puntos llegarán con tu primera entrega.',
+    moreEntries: 'Ver más movimientos',
+    entries: {
+      order: 'Pedido %{number}',
+      redeem: 'Usados en el pedido %{number}',
+      returned: 'Devueltos del pedido %{number}',
+      takenBack: 'Ajuste por lo que faltó en %{number}',
+      friend: 'Invitación: %{name}',
+      referral: 'Premio por invitación',
+    },
+  },
+  {
+    worth: {
+      zero: 'points · you earn them with every delivered order',
+      one: 'point · worth %{amount} on your next order',
+      other: 'points · worth %{amount} on your next order',
+    },
+    rule: 'You earn 1 point for every %{amount} of a delivered order. Points pay for up to half of the goods.',
+    invite: 'Invite a friend and you each get %{points} points',
+    inviteDetail: 'When their first order is delivered.',
+    code: 'code',
+    share: 'Share code',
+    invitation:
+      'I use Jabita to send groceries to my family in Cuba, right to their door. Join with my code %{code} and we each get %{points} points: %{url}',
+    invitationCopied: 'Invitation copied. Paste it into a message.',
+    friends: 'Your friends',
+    noFriends: 'Those who join with your code will show here.',
+    moreFriends: 'See more friends',
+    unnamedFriend: 'Someone you invited',
+    states: { signed_up: 'Signed up', rewarded: 'Rewarded' },
+    ledger: 'Activity',
+    noEntries: 'Your first points come with your first delivery.',
+    moreEntries: 'See more activity',
+    entries: {
+      order: 'Order %{number}',
+      redeem: 'Used on order %{number}',
+      returned: 'Returned from order %{number}',
+      takenBack: 'Adjusted for what was missing in %{number}',
+      friend: 'Invitation: %{name}',
+      referral: 'Invitation reward',
+    },
+  },
+);

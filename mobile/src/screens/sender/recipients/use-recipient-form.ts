@@ -1,0 +1,73 @@
+import { newRecipient, type NewRecipient, type Recipient } from '@jabita/core/api/recipients';
+import type { ProvinceId } from '@jabita/core/provinces';
+import { useEffect } from 'react';
+import type { Query } from '../../../components/states/query';
+import { useAppNavigation } from '../../../hooks/use-app-navigation';
+import { useSchemaForm, type SchemaForm } from '../../../hooks/use-schema-form';
+import { useToast } from '../../../hooks/use-toast';
+import { useWording } from '../../../i18n/wording';
+import { asFailure } from '../../../store/api';
+import { selectProvinceId } from '../../../store/catalog';
+import { recipientSaved } from '../../../store/recipient-changes';
+import { useAddRecipientMutation, useChangeRecipientMutation } from '../../../store/recipients-api';
+import { useAppDispatch, useAppSelector } from '../../../store/store';
+
+export type RecipientFields = SchemaForm<NewRecipient, NewRecipient>;
+
+interface RecipientDraft {
+  form: RecipientFields;
+  hasUnsaved: boolean;
+  isSaving: boolean;
+  error: Query['error'];
+  save(): void;
+}
+
+function startingValues(provinceId: ProvinceId, recipient?: Recipient): NewRecipient {
+  return {
+    fullName: '',
+    phone: '',
+    provinceId,
+    municipality: '',
+    street: '',
+    isDefault: false,
+    ...recipient,
+    references: recipient?.references ?? '',
+    altName: recipient?.altName ?? '',
+    altPhone: recipient?.altPhone ?? '',
+  };
+}
+
+/** Edits the given recipient or adds one, and goes back once that is saved. */
+export function useRecipientForm(recipient?: Recipient): RecipientDraft {
+  const { t } = useWording();
+  const { say } = useToast();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const shoppedProvince = useAppSelector(selectProvinceId);
+  const form = useSchemaForm(newRecipient, startingValues(shoppedProvince, recipient));
+  const [add, adding] = useAddRecipientMutation();
+  const [change, changing] = useChangeRecipientMutation();
+  const { error, isSuccess } = recipient ? changing : adding;
+  const { isDirty, isSubmitting } = form.formState;
+  const isSaved = isSuccess && !isSubmitting;
+
+  // Only after a render, which lifts the guard on unsaved text.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  async function send(values: NewRecipient): Promise<void> {
+    const answer = await (recipient ? change({ ...values, id: recipient.id }) : add(values));
+    if (answer.error) return form.showFieldErrors(asFailure(answer.error).details?.fields);
+    dispatch(recipientSaved(answer.data, recipient));
+    say(t('recipients.saved'));
+  }
+
+  return {
+    form,
+    hasUnsaved: isDirty && !isSuccess,
+    isSaving: isSubmitting || isSuccess,
+    error,
+    save: () => void form.handleSubmit(send)(),
+  };
+}
