@@ -7,7 +7,9 @@ export const STAFF_SCREENS: ScreenMap = {
     Queue: {
       path: '',
       icons: ['file-tray-full-outline', 'file-tray-full'],
-      screen: lazyScreen(() => import('../screens/staff/queue/QueueScreen')),
+      screen: lazyScreen(async () => ({
+        default: (await import('../screens/staff/queue/order-screens')).QueueScreen,
+      })),
     },
     Payments: {
       path: 'staff/payments',
@@ -24,7 +26,9 @@ export const STAFF_SCREENS: ScreenMap = {
   pushed: {
     StaffOrder: {
       path: 'staff/orders/:orderId',
-      screen: lazyScreen(() => import('../screens/staff/order/StaffOrderScreen')),
+      screen: lazyScreen(async () => ({
+        default: (await import('../screens/staff/queue/order-screens')).StaffOrderScreen,
+      })),
     },
     Statement: {
       path: 'staff/statement',

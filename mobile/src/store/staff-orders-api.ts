@@ -9,8 +9,9 @@ import type {
   StrayTransfer,
 } from '@jabita/core/api/staff-orders';
 import type { ProvinceId } from '@jabita/core/provinces';
-import type { Request } from '../services/http';
+import { isRefusal, type Http, type Request } from '../services/http';
 import { upload } from '../services/upload';
+import type { Failure } from '../types/failure';
 import type { PickedFile } from '../types/picked-file';
 import { api, BY_CURSOR, type StoreServices } from './api';
 
@@ -26,6 +27,26 @@ type OfOrder<Body> = Body & { id: string };
 
 function queuePage({ queryArg, pageParam }: { queryArg: QueueView; pageParam: string }): Request {
   return { url: '/staff/orders', params: { ...queryArg, cursor: pageParam, limit: PAGE_SIZE } };
+}
+
+function statusRequest({ id, ...data }: OfOrder<StatusChange>): Request {
+  return { method: 'POST', url: `/staff/orders/${id}/status`, data };
+}
+
+/** Gives why each order that did not move did not, by its id. Stops once the API is silent. */
+async function changeEach(
+  http: Http,
+  changes: OfOrder<StatusChange>[],
+): Promise<Partial<Record<string, Failure>>> {
+  const failures: Record<string, Failure> = {};
+  let outage: Failure | undefined;
+  for (const change of changes) {
+    const failure = outage ?? (await http(statusRequest(change))).error;
+    if (!failure) continue;
+    failures[change.id] = failure;
+    if (!isRefusal(failure)) outage = failure;
+  }
+  return failures;
 }
 
 export const staffOrdersApi = api.injectEndpoints({
@@ -51,7 +72,14 @@ export const staffOrdersApi = api.injectEndpoints({
       providesTags: ['Orders'],
     }),
     changeStatus: build.mutation<StaffOrder, OfOrder<StatusChange>>({
-      query: ({ id, ...data }) => ({ method: 'POST', url: `/staff/orders/${id}/status`, data }),
+      query: statusRequest,
+      invalidatesTags: ['Orders'],
+    }),
+    // One mutation for them all, so that the queue is read again only at the end.
+    changeStatuses: build.mutation<Partial<Record<string, Failure>>, OfOrder<StatusChange>[]>({
+      queryFn: async (changes, { extra }) => ({
+        data: await changeEach((extra as StoreServices).http, changes),
+      }),
       invalidatesTags: ['Orders'],
     }),
     markMissing: build.mutation<StaffOrder, OfOrder<MissingItems>>({
@@ -60,7 +88,7 @@ export const staffOrdersApi = api.injectEndpoints({
     }),
     addNote: build.mutation<OrderEvent, OfOrder<{ note: string; photo?: PickedFile }>>({
       queryFn: ({ id, note, photo }, { extra }) =>
-        upload((extra as StoreServices).http, {
+        upload<OrderEvent>((extra as StoreServices).http, {
           url: `/staff/orders/${id}/notes`,
           fields: { note },
           file: photo,
@@ -85,6 +113,7 @@ export const {
   useQueueCountsQuery,
   useStaffOrderQuery,
   useChangeStatusMutation,
+  useChangeStatusesMutation,
   useMarkMissingMutation,
   useAddNoteMutation,
   useRecordStrayTransferMutation,

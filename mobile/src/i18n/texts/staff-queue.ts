@@ -24,6 +24,7 @@ export const staffQueue = bilingual(
     live: 'En vivo',
     reconnecting: 'Conectando…',
     moreLines: { one: 'y 1 producto más', other: 'y %{count} productos más' },
+    more: 'Ver más pedidos',
     empty: 'No hay pedidos aquí',
     emptyHint: 'Los nuevos aparecen solos.',
     seeAll: 'Ver todos los pedidos',
@@ -38,7 +39,10 @@ export const staffQueue = bilingual(
     selected: { one: '1 pedido marcado', other: '%{count} pedidos marcados' },
     selectHint: 'Marca los pedidos que quieras mover o imprimir.',
     mixed: 'Para moverlos juntos, marca pedidos con el mismo paso pendiente.',
-    movedAll: { one: '1 pedido pasó a «%{status}»', other: '%{count} pedidos pasaron a «%{status}»' },
+    movedAll: {
+      one: '1 pedido pasó a «%{status}»',
+      other: '%{count} pedidos pasaron a «%{status}»',
+    },
     movedSome: 'Pasaron a «%{status}»: %{moved} de %{total}.',
   },
   {
@@ -64,6 +68,7 @@ export const staffQueue = bilingual(
     live: 'Live',
     reconnecting: 'Connecting…',
     moreLines: { one: 'and 1 more product', other: 'and %{count} more products' },
+    more: 'See more orders',
     empty: 'No orders here',
     emptyHint: 'New ones appear by themselves.',
     seeAll: 'See all orders',

@@ -1,13 +1,13 @@
+import { OrderPane } from './OrderPane';
+import { OrderTasks } from './tasks/OrderTasks';
 import type { ReactNode } from 'react';
-import { Screen } from '../../../components/ui/Screen';
-import { TopBar } from '../../../components/ui/TopBar';
-import { useWording } from '../../../i18n/wording';
+import type { ScreenProps } from '../../../types/routes';
 
-export default function StaffOrderScreen(): ReactNode {
-  const { t } = useWording();
+export function StaffOrderScreen({ route }: ScreenProps<'StaffOrder'>): ReactNode {
+  const { orderId } = route.params;
   return (
-    <Screen>
-      <TopBar title={t('screens.StaffOrder')} />
-    </Screen>
+    <OrderTasks guardsExit>
+      <OrderPane key={orderId} orderId={orderId} />
+    </OrderTasks>
   );
 }

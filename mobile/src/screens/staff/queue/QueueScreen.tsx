@@ -1,13 +1,41 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../../components/ui/Screen';
-import { TopBar } from '../../../components/ui/TopBar';
+import { ListBesideDetail } from '../../../components/staff/ListBesideDetail';
+import type { Order } from '@jabita/core/api/orders';
+import { OrderPane } from '../order/OrderPane';
+import { OrderTasks } from '../order/tasks/OrderTasks';
+import { QueuePane } from './QueuePane';
+import { useCallback, type ReactNode } from 'react';
+import type { ScreenProps } from '../../../types/routes';
+import { Signpost } from '../../../components/states/Signpost';
+import { useHasRoomBeside } from '../../../components/staff/use-has-room-beside';
 import { useWording } from '../../../i18n/wording';
 
-export default function QueueScreen(): ReactNode {
+export function QueueScreen({ route, navigation }: ScreenProps<'Queue'>): ReactNode {
   const { t } = useWording();
+  const hasRoom = useHasRoomBeside();
+  const openId = hasRoom ? route.params?.orderId : undefined;
+
+  const open = useCallback(
+    ({ id: orderId }: Order) =>
+      hasRoom ? navigation.setParams({ orderId }) : navigation.navigate('StaffOrder', { orderId }),
+    [hasRoom, navigation],
+  );
+
   return (
-    <Screen>
-      <TopBar isTab title={t('screens.Queue')} />
-    </Screen>
+    <OrderTasks>
+      <ListBesideDetail
+        list={<QueuePane openId={openId} onOpen={open} />}
+        detail={
+          openId ? (
+            <OrderPane key={openId} orderId={openId} isBesideList />
+          ) : (
+            <Signpost
+              icon="receipt-outline"
+              title={t('staffQueue.noneOpen')}
+              message={t('staffQueue.noneOpenHint')}
+            />
+          )
+        }
+      />
+    </OrderTasks>
   );
 }

@@ -1,0 +1,53 @@
+import { IconButton } from '../../../components/ui/IconButton';
+import { Linking, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { formatCubanPhone } from '@jabita/core/phone';
+import { layout } from '../../../theme/layout';
+import { openWhatsApp } from '../../../services/whatsapp';
+import { useToast } from '../../../hooks/use-toast';
+import { useWording } from '../../../i18n/wording';
+
+interface Props {
+  name: string | null;
+  phone: string;
+  /** Starts the WhatsApp message. */
+  orderNumber: string;
+}
+
+export function ContactRow({ name, phone, orderNumber }: Props): ReactNode {
+  const { t } = useWording();
+  const { say } = useToast();
+  const shownPhone = formatCubanPhone(phone);
+  const who = { name: name || shownPhone };
+  const apologize = (): void => say(t('staffOrders.cannotOpen'));
+
+  async function chat(): Promise<void> {
+    if (!(await openWhatsApp(phone, `Jabita (${orderNumber}): `))) apologize();
+  }
+
+  return (
+    <Row>
+      <View style={layout.fill}>
+        {Boolean(name) && <Text variant="strong">{name}</Text>}
+        <Text color="textSoft" selectable>
+          {shownPhone}
+        </Text>
+      </View>
+      <IconButton
+        icon="call"
+        background="tint"
+        label={t('staffOrders.call', who)}
+        onPress={() => void Linking.openURL(`tel:${phone}`).catch(apologize)}
+      />
+      <IconButton
+        icon="logo-whatsapp"
+        color="success"
+        background="successWash"
+        label={t('staffOrders.whatsApp', who)}
+        onPress={() => void chat()}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Row } from '../../../components/ui/Row';
+import { StyleSheet, View } from 'react-native';
+import { TONES, type Tone } from '../../../theme/colors';
+import { Text } from '../../../components/ui/Text';
+import { layout } from '../../../theme/layout';
+
+interface Props {
+  title: string;
+  detail?: string;
+  amount: string;
+  state: string;
+  tone: Tone;
+}
+
+export function MoneyRow({ title, detail, amount, state, tone }: Props): ReactNode {
+  return (
+    <Row gap="md">
+      <View style={layout.fill}>
+        <Text>{title}</Text>
+        {detail !== undefined && (
+          <Text variant="small" color="textMuted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <View style={styles.end}>
+        <Text variant="strong">{amount}</Text>
+        <Text variant="label" color={TONES[tone].ink}>
+          {state}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ end: { alignItems: 'flex-end' } });

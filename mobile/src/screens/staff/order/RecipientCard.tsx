@@ -1,0 +1,55 @@
+import { Card } from '../../../components/ui/Card';
+import { ContactRow } from './ContactRow';
+import { Divider } from '../../../components/ui/Divider';
+import { Notice } from '../../../components/ui/Notice';
+import type { Order } from '@jabita/core/api/orders';
+import { PROVINCE_NAMES } from '@jabita/core/provinces';
+import type { ReactNode } from 'react';
+import { Text } from '../../../components/ui/Text';
+import { View } from 'react-native';
+import { useWording } from '../../../i18n/wording';
+
+export function RecipientCard({ order }: { order: Order }): ReactNode {
+  const { t } = useWording();
+  const { addressSnapshot: address, courierNote, number } = order;
+  const province = PROVINCE_NAMES[order.provinceId];
+
+  if (!address) {
+    return (
+      <Card title={t('staffOrders.recipient')}>
+        <Text>{province}</Text>
+        <Notice tone="info" icon="information-circle" text={t('staffOrders.anonymized')} />
+      </Card>
+    );
+  }
+  const { fullName, phone, street, municipality, references, altName, altPhone } = address;
+  return (
+    <Card title={t('staffOrders.recipient')}>
+      <ContactRow name={fullName} phone={phone} orderNumber={number} />
+      <View>
+        <Text selectable>{`${street}\n${municipality}, ${province}`}</Text>
+        {Boolean(references) && (
+          <Text variant="small" color="textMuted">
+            {references}
+          </Text>
+        )}
+      </View>
+      {courierNote ? (
+        <Notice icon="chatbubble" text={t('staffOrders.courierNote', { note: courierNote })} />
+      ) : null}
+      {Boolean(altName || altPhone) && (
+        <>
+          <Divider />
+          <Text variant="label" color="textMuted">
+            {t('staffOrders.secondContact')}
+          </Text>
+          {altPhone ? (
+            <ContactRow name={altName} phone={altPhone} orderNumber={number} />
+          ) : (
+            <Text variant="strong">{altName}</Text>
+          )}
+        </>
+      )}
+    </Card>
+  );
+}

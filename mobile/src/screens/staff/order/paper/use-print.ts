@@ -1,0 +1,13 @@
+import type { Order } from '@jabita/core/api/orders';
+import { courierPaper } from './courier-paper';
+import { print } from '../../../../services/print';
+import { useToast } from '../../../../hooks/use-toast';
+import { useWording } from '../../../../i18n/wording';
+
+export function usePrint(): (orders: Order[]) => void {
+  const wording = useWording();
+  const { say } = useToast();
+  return (orders) => {
+    print(courierPaper(orders, wording)).catch(() => say(wording.t('staffPaper.failed')));
+  };
+}

@@ -1,0 +1,34 @@
+import { AwaitedAmount } from './AwaitedAmount';
+import { Dialog } from '../../../../components/ui/Dialog';
+import { FailureNotice } from '../../../../components/forms/FailureNotice';
+import type { ReactNode } from 'react';
+import { useTasks, type TaskProps } from './task';
+import { untouchable } from './use-just-pressed';
+import { useMove } from './use-move';
+import { useWording } from '../../../../i18n/wording';
+
+export function TransferDialog({ order, from, sheet, onDone }: TaskProps): ReactNode {
+  const { t } = useWording();
+  const { isJustPressed } = useTasks();
+  const { move, isMoving, failure } = useMove(order);
+
+  async function confirm(): Promise<void> {
+    if (await move({ from, to: 'paid' })) onDone();
+  }
+
+  return (
+    <Dialog
+      {...sheet}
+      message={t('staffOrders.transfer.message')}
+      confirm={{
+        label: t('staffOrders.transfer.confirm'),
+        busy: isMoving,
+        style: isJustPressed && untouchable,
+        onPress: () => void confirm(),
+      }}
+    >
+      <AwaitedAmount order={order} />
+      <FailureNotice error={failure} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,59 @@
+import { Button } from '../../../components/ui/Button';
+import { Icon } from '../../../components/ui/Icon';
+import type { Queue } from './use-queue';
+import type { ReactNode } from 'react';
+import { Row } from '../../../components/ui/Row';
+import type { Selection } from './use-selection';
+import { StyleSheet } from 'react-native';
+import { Text } from '../../../components/ui/Text';
+import { layout } from '../../../theme/layout';
+import { selectIsLive } from '../../../store/connection';
+import { space } from '../../../theme/tokens';
+import { useAppSelector } from '../../../store/store';
+import { useWording } from '../../../i18n/wording';
+
+export function ListTools({ queue, selection }: { queue: Queue; selection: Selection }): ReactNode {
+  const { t } = useWording();
+  const isLive = useAppSelector(selectIsLive);
+  const { orders = [], isSearching } = queue;
+
+  if (selection.isOn) {
+    const hasAll = selection.chosen.length >= orders.length;
+    return (
+      <Row spread wrap style={styles.tools}>
+        <Button
+          kind="quiet"
+          label={
+            hasAll
+              ? t('staffQueue.selectNone')
+              : t('staffQueue.selectAll', { count: orders.length })
+          }
+          onPress={() => selection.choose(hasAll ? [] : orders)}
+        />
+        <Button
+          kind="quiet"
+          label={t('staffQueue.done')}
+          onPress={() => selection.setIsOn(false)}
+        />
+      </Row>
+    );
+  }
+  const liveness = t(isLive ? 'staffQueue.live' : 'staffQueue.reconnecting');
+  return (
+    <Row style={styles.tools}>
+      <Icon name="radio-outline" color={isLive ? 'success' : 'textMuted'} />
+      <Text variant="small" color="textMuted" style={layout.fill}>
+        {isSearching ? t('staffQueue.searchScope') : liveness}
+      </Text>
+      <Button
+        kind="quiet"
+        icon="checkbox-outline"
+        label={t('staffQueue.select')}
+        disabled={orders.length === 0}
+        onPress={() => selection.setIsOn(true)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ tools: { marginVertical: -space.sm } });

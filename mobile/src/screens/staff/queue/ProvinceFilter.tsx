@@ -1,0 +1,58 @@
+import { Icon } from '../../../components/ui/Icon';
+import { OptionSheet } from '../../../components/ui/OptionSheet';
+import { PROVINCE_IDS, PROVINCE_NAMES, type ProvinceId } from '@jabita/core/provinces';
+import type { Queue } from './use-queue';
+import { useState, type ReactNode } from 'react';
+import { Tappable } from '../../../components/ui/Tappable';
+import { Text } from '../../../components/ui/Text';
+import { layout } from '../../../theme/layout';
+import { radius, space } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/theme';
+import { useWording } from '../../../i18n/wording';
+
+const PROVINCES = PROVINCE_IDS.map((value) => ({ value, label: PROVINCE_NAMES[value] }));
+
+export function ProvinceFilter({ queue: { province, setProvince } }: { queue: Queue }): ReactNode {
+  const styles = useStyles();
+  const { t } = useWording();
+  const [isOpen, setIsOpen] = useState(false);
+  const shown = province ? PROVINCE_NAMES[province] : t('staffQueue.allCuba');
+
+  return (
+    <>
+      <Tappable
+        aria-label={`${t('common.province')}: ${shown}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        <Icon name="location" color="link" />
+        <Text variant="label" numberOfLines={1} style={layout.shrink}>
+          {shown}
+        </Text>
+        <Icon name="chevron-down" size="sm" color="text" />
+      </Tappable>
+      <OptionSheet<ProvinceId | 'all'>
+        title={t('common.province')}
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        options={[{ value: 'all', label: t('common.allProvinces') }, ...PROVINCES]}
+        value={province ?? 'all'}
+        onChange={(chosen) => setProvince(chosen === 'all' ? undefined : chosen)}
+      />
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    maxWidth: '60%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,77 @@
+import { Button } from '../../../components/ui/Button';
+import { EmptyQueue } from './EmptyQueue';
+import { FlatList } from 'react-native';
+import { LastUpdated } from '../../../components/states/LastUpdated';
+import type { Order } from '@jabita/core/api/orders';
+import { PullToRefresh } from '../../../components/states/PullToRefresh';
+import type { Queue } from './use-queue';
+import { QueueHeader } from './QueueHeader';
+import type { ReactNode } from 'react';
+import type { Selection } from './use-selection';
+import { Ticket } from './Ticket';
+import { pageContent } from '../../../theme/layout';
+import { selectIsOnline } from '../../../store/connection';
+import { useAppSelector } from '../../../store/store';
+import { useNow } from '../../../hooks/use-now';
+import { useOnReturn } from '../../../hooks/use-on-return';
+import { useWording } from '../../../i18n/wording';
+
+interface Props {
+  queue: Queue;
+  selection: Selection;
+  openId: string | undefined;
+  onOpen(order: Order): void;
+}
+
+/** Not inside `Loaded`, which would take the search box away while a list is on its way. */
+export function TicketList({ queue, selection, openId, onOpen }: Props): ReactNode {
+  const { t } = useWording();
+  const now = useNow();
+  const isOnline = useAppSelector(selectIsOnline);
+  const { query } = queue;
+  const chosenIds = new Set(selection.chosen.map((order) => order.id));
+  const refetch = (): unknown => query.refetch();
+  useOnReturn(refetch);
+
+  return (
+    <>
+      <FlatList
+        data={queue.orders}
+        keyExtractor={(order) => order.id}
+        renderItem={({ item }) => (
+          <Ticket
+            order={item}
+            now={now}
+            isOpen={item.id === openId}
+            isChosen={selection.isOn ? chosenIds.has(item.id) : undefined}
+            onPress={selection.isOn ? selection.toggle : onOpen}
+          />
+        )}
+        ListHeaderComponent={<QueueHeader queue={queue} selection={selection} />}
+        ListEmptyComponent={<EmptyQueue queue={queue} />}
+        ListFooterComponent={
+          queue.hasMore ? (
+            <Button
+              kind="secondary"
+              label={t('staffQueue.more')}
+              busy={query.isFetching}
+              onPress={queue.loadMore}
+            />
+          ) : null
+        }
+        onEndReached={queue.loadMore}
+        refreshControl={<PullToRefresh query={query} />}
+        keyboardShouldPersistTaps="handled"
+        windowSize={7}
+        contentContainerStyle={pageContent}
+      />
+      {query.fulfilledTimeStamp !== undefined && (!isOnline || query.error) && (
+        <LastUpdated
+          at={new Date(query.fulfilledTimeStamp)}
+          isOffline={!isOnline}
+          onRetry={refetch}
+        />
+      )}
+    </>
+  );
+}
