@@ -5,6 +5,7 @@ import type { TabRoutes } from '../types/routes';
 import { pushedOf, tabsOf, type ScreenMap } from './screen-map';
 import { ScreenGate } from './ScreenGate';
 import { TabBar } from './TabBar';
+import { useResumeCheckout } from './use-resume-checkout';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -16,6 +17,7 @@ async function preloadAll(screens: ScreenMap): Promise<void> {
 export function RoleTabs({ screens }: { screens: ScreenMap }): ReactNode {
   const { t } = useWording();
   useEffect(() => void preloadAll(screens), [screens]);
+  useResumeCheckout();
 
   return (
     <Tabs.Navigator

@@ -1,11 +1,12 @@
 import type { CartLine } from '@jabita/core/api/cart';
 import type { Product } from '@jabita/core/api/catalog';
+import { lineProblem } from '@jabita/core/cart';
 import { sumOf } from '@jabita/core/money';
 import { subtotalOf } from '@jabita/core/pricing';
 import { createSelector } from '@reduxjs/toolkit';
 import { withCartEdit, withFavoriteEdit } from './apply-edits';
 import { cartApi } from './cart-api';
-import { selectProductsById } from './catalog';
+import { selectProductsById, selectProvinceId } from './catalog';
 import { selectCurrency } from './profile';
 import type { State } from './store';
 
@@ -27,6 +28,11 @@ export const selectCartLines = createSelector(
     Object.values(edits)
       .reduce(withCartEdit, saved ?? [])
       .map(({ product, qty }) => ({ product: asListed(product, listed), qty })),
+);
+
+export const selectFlaggedLines = createSelector(
+  [selectCartLines, selectProvinceId],
+  (lines, provinceId): CartLine[] => lines.filter((line) => lineProblem(provinceId, line)),
 );
 
 export function selectQty(state: State, productId: string): number {

@@ -8,13 +8,15 @@ import {
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { api, type StoreServices } from './api';
+import { checkout } from './checkout';
 import { choices } from './choices';
 import { connection } from './connection';
 import { device } from './device';
 import { edits } from './edits';
+import { keepOutdated } from './saving/keep-outdated';
 import { toast } from './toast';
 
-const reducer = combineSlices(api, choices, connection, device, edits, toast);
+const reducer = combineSlices(api, checkout, choices, connection, device, edits, toast);
 
 export type State = ReturnType<typeof reducer>;
 export type Dispatch = ThunkDispatch<State, StoreServices, UnknownAction>;
@@ -35,7 +37,7 @@ export function createStore(preloadedState: State, services: StoreServices): Sto
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      }).concat(keepOutdated, api.middleware),
   });
 }
 

@@ -1,5 +1,5 @@
 import type { TransferAccount, TransferInstructions } from '@jabita/core/api/payments';
-import { formatMoney, type Currency } from '@jabita/core/money';
+import { formatAmount, formatMoney, type Currency } from '@jabita/core/money';
 import type { Language } from '@jabita/core/preferences';
 
 interface TransferRow {
@@ -14,17 +14,15 @@ const BANK_LANGUAGE: Record<Currency, Language> = { EUR: 'es', USD: 'en' };
 
 /** In the order that a bank's form asks for them. */
 export function transferRows(transfer: TransferInstructions, language: Language): TransferRow[] {
-  const { iban, amountCents, currency, reference } = transfer;
+  const { amountCents, currency, reference } = transfer;
+  const iban = transfer.iban?.replace(/ /g, '');
   const rows: TransferRow[] = [
     { name: 'iban', value: iban?.match(/\w{1,4}/g)?.join(' ') ?? '', copied: iban },
     ...PLAIN_FIELDS.map((name) => ({ name, value: transfer[name] ?? '' })),
     {
       name: 'amount',
       value: formatMoney(amountCents, currency, language),
-      copied: formatMoney(amountCents, currency, BANK_LANGUAGE[currency]).replace(
-        /\D(?!\d\d\D*$)/g,
-        '',
-      ),
+      copied: formatAmount(amountCents, BANK_LANGUAGE[currency]),
     },
     { name: 'reference', value: reference },
   ];

@@ -16,7 +16,6 @@ export const checkout = bilingual(
     payment: 'Pago',
     noMethods: 'Por ahora no cobramos en esta moneda. Puedes cambiarla en Ajustes.',
     willEarn: { one: 'Ganarás 1 punto', other: 'Ganarás %{count} puntos' },
-    flagged: 'Revisa estos productos',
     totalChanged: 'El total cambió: era %{shown} y ahora es %{actual}. No te cobramos nada.',
     recipientGone: 'Ese destinatario ya no está en tu lista. Mira quién lo recibe antes de pagar.',
     pay: 'Pagar',
@@ -45,7 +44,6 @@ export const checkout = bilingual(
     payment: 'Payment',
     noMethods: 'We take no payments in this currency right now. You can change it in Settings.',
     willEarn: { one: 'You will earn 1 point', other: 'You will earn %{count} points' },
-    flagged: 'Check these products',
     totalChanged: 'The total changed: it was %{shown} and is now %{actual}. You were not charged.',
     recipientGone:
       'That recipient is no longer on your list. Check who receives it before you pay.',

@@ -1,13 +1,45 @@
+import { isUnpaid } from '@jabita/core/order-status';
 import type { ReactNode } from 'react';
+import { UnpaidOrderCard } from '../../../components/payment/UnpaidOrderCard';
+import { useOrderUntilPaid } from '../../../components/payment/use-order-until-paid';
+import { Loaded } from '../../../components/states/Loaded';
+import { Button } from '../../../components/ui/Button';
+import { Page } from '../../../components/ui/Page';
 import { Screen } from '../../../components/ui/Screen';
 import { TopBar } from '../../../components/ui/TopBar';
 import { useWording } from '../../../i18n/wording';
+import type { ScreenProps } from '../../../types/routes';
+import { ConfirmationHero } from './ConfirmationHero';
+import { OrderFacts } from './OrderFacts';
 
-export default function ConfirmationScreen(): ReactNode {
+export default function ConfirmationScreen({
+  route,
+  navigation,
+}: ScreenProps<'Confirmation'>): ReactNode {
+  const { orderId } = route.params;
   const { t } = useWording();
+  const query = useOrderUntilPaid(orderId);
+
   return (
     <Screen>
-      <TopBar title={t('screens.Confirmation')} />
+      <Loaded query={query} headerMeanwhile={<TopBar title={t('screens.Confirmation')} />}>
+        {(order) => (
+          <Page hero={<ConfirmationHero status={order.status} />}>
+            <OrderFacts order={order} />
+            <UnpaidOrderCard order={order} />
+            <Button
+              kind={isUnpaid(order.status) ? 'secondary' : 'primary'}
+              label={t('payment.confirmation.see')}
+              onPress={() => navigation.replace('Order', { orderId })}
+            />
+            <Button
+              kind="quiet"
+              label={t('payment.confirmation.home')}
+              onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+            />
+          </Page>
+        )}
+      </Loaded>
     </Screen>
   );
 }

@@ -1,13 +1,50 @@
-import type { ReactNode } from 'react';
+import { isUnpaid } from '@jabita/core/order-status';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { useOrderUntilPaid } from '../../../components/payment/use-order-until-paid';
+import { useLastAttempt } from '../../../components/payment/use-payment-attempt';
+import { Button } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
 import { TopBar } from '../../../components/ui/TopBar';
+import { useToast } from '../../../hooks/use-toast';
 import { useWording } from '../../../i18n/wording';
+import type { ScreenProps } from '../../../types/routes';
+import { HostedPage } from './HostedPage';
 
-export default function PaymentScreen(): ReactNode {
+/** The gateway's page on a phone. However it ends, the screen beneath tells what became of the order. */
+export default function PaymentScreen({ route, navigation }: ScreenProps<'Payment'>): ReactNode {
+  const { orderId } = route.params;
   const { t } = useWording();
+  const { say } = useToast();
+  const { page } = useLastAttempt(orderId);
+  const { currentData: order } = useOrderUntilPaid(orderId);
+  const [hasReturned, setHasReturned] = useState(false);
+  // Paid in the browser or in the bank's app, the page here never returns.
+  const isOver = hasReturned || (order !== undefined && !isUnpaid(order.status));
+
+  useEffect(() => {
+    if (!page) navigation.replace('Confirmation', { orderId });
+    else if (isOver) navigation.goBack();
+  }, [page, isOver, navigation, orderId]);
+
+  function openOutside(url: string): void {
+    Linking.openURL(url).catch(() => say(t('payment.sheet.noApp')));
+  }
+
+  if (!page) return null;
   return (
-    <Screen>
-      <TopBar title={t('screens.Payment')} />
+    <Screen
+      footer={
+        <Button
+          kind="quiet"
+          icon="open-outline"
+          label={t('payment.sheet.inBrowser')}
+          onPress={() => openOutside(page.url)}
+        />
+      }
+    >
+      <TopBar title={t('payment.sheet.title')} />
+      <HostedPage page={page} onReturn={() => setHasReturned(true)} onAppLink={openOutside} />
     </Screen>
   );
 }

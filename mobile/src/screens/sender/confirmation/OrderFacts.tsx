@@ -1,0 +1,52 @@
+import type { Order } from '@jabita/core/api/orders';
+import { sumOf } from '@jabita/core/money';
+import { isClosed, isUnpaid } from '@jabita/core/order-status';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StatusPill } from '../../../components/orders/StatusPill';
+import { Card } from '../../../components/ui/Card';
+import { Divider } from '../../../components/ui/Divider';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useWording } from '../../../i18n/wording';
+import { Fact } from './Fact';
+
+export function OrderFacts({ order }: { order: Order }): ReactNode {
+  const { t, money, whenInCuba } = useWording();
+  const { status, addressSnapshot: address, expectedBy } = order;
+  const arrival = expectedBy
+    ? t('payment.confirmation.atLatest', {
+        when: t('common.cubaTime', { when: whenInCuba(expectedBy) }),
+      })
+    : t(`payment.confirmation.afterPayment.${order.speed}`);
+
+  return (
+    <Card>
+      <Row spread wrap>
+        <View>
+          <Text variant="small" color="textMuted">
+            {t('payment.confirmation.number')}
+          </Text>
+          <Text variant="section" selectable>
+            {order.number}
+          </Text>
+        </View>
+        <StatusPill status={status} />
+      </Row>
+      <Divider />
+      {address && (
+        <Fact icon="home" label={t('payment.confirmation.recipient')} value={address.fullName} />
+      )}
+      {!isClosed(status) && (
+        <Fact icon="calendar" label={t('payment.confirmation.window')} value={arrival} />
+      )}
+      {!isUnpaid(status) && (
+        <Fact
+          icon="bag-handle"
+          label={t('order.products', { count: sumOf(order.items, (item) => item.qty) })}
+          value={money(order.totalCents, order.currency)}
+        />
+      )}
+    </Card>
+  );
+}
