@@ -2,10 +2,8 @@ import { LIMITS } from '@jabita/core/limits';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { refusal, succeeded } from '../test/client';
-import { blankPicture, somePhoto } from '../test/photos';
+import { blankPicture, HEIC, somePhoto } from '../test/photos';
 import { openShopWithPeople } from '../test/shop';
-
-const HEIC = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
 
 async function withOrder() {
   const cast = await openShopWithPeople();

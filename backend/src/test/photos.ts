@@ -5,3 +5,5 @@ export function blankPicture(width = 40, height = 20) {
 }
 
 export const somePhoto = () => blankPicture().jpeg().toBuffer();
+
+export const HEIC = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
