@@ -5,10 +5,13 @@ import {
 } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
+import { OrderNews } from '../components/orders/OrderNews';
 import { useShell } from '../hooks/use-shell';
 import type { TextKey } from '../i18n/translate';
 import { useWording } from '../i18n/wording';
+import { selectProfile } from '../store/profile';
 import type { Account } from '../store/session/open-account';
+import { useAppSelector } from '../store/store';
 import { useColors } from '../theme/theme';
 import type { StackRoutes } from '../types/routes';
 import { linkingFor } from './linking';
@@ -33,6 +36,7 @@ export function RoleNavigator({
 }): ReactNode {
   const { t } = useWording();
   const { account } = useShell();
+  const isSender = useAppSelector((state) => selectProfile(state)?.role === 'sender');
   const { page } = useColors();
   const container = useNavigationContainerRef<StackRoutes>();
   const linking = useMemo(() => linkingFor(screens, () => isNewcomer(account)), [screens, account]);
@@ -56,6 +60,7 @@ export function RoleNavigator({
       onStateChange={notePlace}
     >
       <RoleStack screens={screens} startsAtWelcome={isNewcomer(account)} />
+      {isSender && <OrderNews />}
       <ToastHost />
     </NavigationContainer>
   );

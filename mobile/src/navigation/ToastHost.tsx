@@ -13,6 +13,8 @@ import { layout } from '../theme/layout';
 import { themedStyles } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
 
+const TIME_TO_NOTICE_MS = 2 * SECOND;
+const TIME_TO_TAP_MS = 5 * SECOND;
 const READING_MS_PER_LETTER = 70;
 
 export function ToastHost(): ReactNode {
@@ -30,7 +32,7 @@ export function ToastHost(): ReactNode {
     AccessibilityInfo.announceForAccessibility(words);
     const timer = setTimeout(
       () => dispatch(toastHidden()),
-      2 * SECOND + words.length * READING_MS_PER_LETTER,
+      (toast.orderId ? TIME_TO_TAP_MS : TIME_TO_NOTICE_MS) + words.length * READING_MS_PER_LETTER,
     );
     return () => clearTimeout(timer);
   }, [dispatch, toast, words]);

@@ -8,11 +8,23 @@ interface LiveOptions {
   token: string;
   signal: AbortSignal;
   onMessage(message: LiveMessage): void;
-  onClose(code: number): void;
+  /** With no code when the socket was given up on this side. */
+  onClose(code?: number): void;
+}
+
+export interface LiveSocket {
+  /** For when the socket may be dead: one that loses its network is never told so. */
+  replace(): void;
 }
 
 /** Keeps a socket to the server open until the signal ends it. */
-export function keepSocketOpen({ apiUrl, token, signal, onMessage, onClose }: LiveOptions): void {
+export function keepSocketOpen({
+  apiUrl,
+  token,
+  signal,
+  onMessage,
+  onClose,
+}: LiveOptions): LiveSocket {
   let socket: WebSocket;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
@@ -25,7 +37,6 @@ export function keepSocketOpen({ apiUrl, token, signal, onMessage, onClose }: Li
       onMessage(JSON.parse(data) as LiveMessage);
     };
     socket.onclose = ({ code }) => {
-      if (signal.aborted) return;
       // Spread out, so that a server that restarts is not met by every phone at once.
       const waitMs =
         Math.min(2 ** failures++ * SECOND, LONGEST_WAIT_MS) * (0.5 + Math.random() / 2);
@@ -34,9 +45,20 @@ export function keepSocketOpen({ apiUrl, token, signal, onMessage, onClose }: Li
     };
   }
 
-  connect();
-  signal.addEventListener('abort', () => {
+  function giveUp(): void {
     clearTimeout(retry);
+    socket.onopen = socket.onmessage = socket.onclose = null;
     socket.close();
-  });
+  }
+
+  connect();
+  signal.addEventListener('abort', giveUp);
+  return {
+    replace() {
+      if (signal.aborted) return;
+      giveUp();
+      connect();
+      onClose();
+    },
+  };
 }

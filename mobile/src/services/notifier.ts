@@ -4,6 +4,8 @@ import type { OrderStatus } from '@jabita/core/order-status';
 export interface StatusNews {
   orderId: string;
   status: OrderStatus;
+  /** Tells a failed delivery attempt from the first time that the order was prepared. */
+  previousStatus?: OrderStatus | null;
 }
 
 /** A source of push notifications. The app holds none: an entry point may hand one in. */

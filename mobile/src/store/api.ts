@@ -21,8 +21,13 @@ export const api = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  // Otherwise a slow download of the catalog or a photo would hold up every live update.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
+
+/** The options of a read that asks the server once, for no screen. */
+export const AFRESH = { forceRefetch: true, subscribe: false };
 
 /** The `infiniteQueryOptions` of any list that the API gives in pages. */
 export const BY_CURSOR = {

@@ -1,7 +1,8 @@
 import type { Order, OrderDetail, OrderEvent, ReorderReport } from '@jabita/core/api/orders';
 import type { Page } from '@jabita/core/api/paging';
 import { dataUrlOf } from '../services/data-url';
-import { api, BY_CURSOR } from './api';
+import { AFRESH, api, BY_CURSOR } from './api';
+import type { Thunk } from './store';
 
 export const ordersApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -32,3 +33,8 @@ export const ordersApi = api.injectEndpoints({
 
 export const { useOrdersInfiniteQuery, useOrderQuery, useOrderEventsQuery, usePhotoQuery } =
   ordersApi;
+
+export function readOrderEvents(orderId: string): Thunk<Promise<OrderEvent[] | undefined>> {
+  return async (dispatch) =>
+    (await dispatch(ordersApi.endpoints.orderEvents.initiate(orderId, AFRESH))).data;
+}

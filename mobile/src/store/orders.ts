@@ -10,3 +10,11 @@ export const selectOrders = createSelector(
   [(state: State) => selectListEntry(state).data],
   (list): Order[] => list?.pages.flatMap((page) => page.items) ?? [],
 );
+
+export function selectListedOrder(state: State, orderId: string): Order | undefined {
+  return selectOrders(state).find(({ id }) => id === orderId);
+}
+
+export function selectOrdersReadAt(state: State): number {
+  return selectListEntry(state).fulfilledTimeStamp ?? 0;
+}

@@ -1,6 +1,8 @@
 import type { PushPermission } from '../services/notification-types';
 import { notifications } from '../services/notifications';
 import { api } from './api';
+import { selectProfile } from './profile';
+import type { State } from './store';
 
 // A query, so that every screen has one answer and it is read again on return from the settings.
 export const { usePushPermissionQuery } = api.injectEndpoints({
@@ -10,3 +12,7 @@ export const { usePushPermissionQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+export function selectWantsNotifications(state: State): boolean {
+  return selectProfile(state)?.notifications ?? false;
+}

@@ -1,7 +1,7 @@
 import type { Order, ReorderReport } from '@jabita/core/api/orders';
 import { TIMEOUT_MS } from '../services/http';
 import type { Outcome } from '../types/failure';
-import { asFailure } from './api';
+import { AFRESH, asFailure } from './api';
 import { cartApi } from './cart-api';
 import { chose } from './choices';
 import { selectIsOnline } from './connection';
@@ -36,9 +36,7 @@ function cartEditsSent(store: Store): Promise<void> {
 async function rereadCart({ dispatch }: Store): Promise<void> {
   // A read that is already under way may be from before the change.
   await dispatch(cartApi.util.getRunningQueryThunk('cart', undefined));
-  await dispatch(
-    cartApi.endpoints.cart.initiate(undefined, { forceRefetch: true, subscribe: false }),
-  );
+  await dispatch(cartApi.endpoints.cart.initiate(undefined, AFRESH));
 }
 
 /** Adds a past order to the cart, and addresses the cart as that order was. */

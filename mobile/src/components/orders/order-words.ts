@@ -1,6 +1,8 @@
-import type { Order, OrderEvent } from '@jabita/core/api/orders';
+import type { Order } from '@jabita/core/api/orders';
 import { calendarDaysBetween, CUBA_ZONE, formatMoment } from '@jabita/core/dates';
+import { sumOf } from '@jabita/core/money';
 import { isFailedAttempt } from '@jabita/core/order-moves';
+import type { OrderStatus } from '@jabita/core/order-status';
 import { firstName } from '@jabita/core/text';
 import type { TextKey } from '../../i18n/translate';
 import type { Wording } from '../../i18n/wording';
@@ -29,13 +31,18 @@ export function recipientNameOf({ addressSnapshot }: Order): string {
   return firstName(addressSnapshot?.fullName ?? '');
 }
 
-/** "En camino a casa de Caridad": where the order stands, or else what one move did to it. */
+export function productCountOf({ t }: Wording, { items }: Order): string {
+  return t('order.products', { count: sumOf(items, (item) => item.qty) });
+}
+
+/** "En camino a casa de Caridad" */
 export function headlineOf(
   { t }: Wording,
   order: Order,
-  move?: Pick<OrderEvent, 'status' | 'previousStatus'>,
+  previousStatus: OrderStatus | null = null,
 ): string {
-  const news = move && isFailedAttempt(move) ? 'failedAttempt' : (move ?? order).status;
+  const { status } = order;
+  const news = isFailedAttempt({ status, previousStatus }) ? 'failedAttempt' : status;
   return t(`tracking.headline.${news}`, { name: recipientNameOf(order) });
 }
 

@@ -49,9 +49,9 @@ export const tracking = bilingual(
         other: '%{count} puntos volvieron a tu saldo.',
       },
       reason: {
-        cancelled: 'Por la cancelación',
-        missing_items: 'Por lo que faltó',
-        stray: 'Por un pago que llegó tarde, repetido o con otro importe',
+        cancelled: '%{amount} por la cancelación',
+        missing_items: '%{amount} por lo que faltó',
+        stray: '%{amount} de un pago que llegó tarde, repetido o con otro importe',
       } satisfies Record<RefundReason, string>,
       state: {
         pending: 'Va de vuelta por la misma vía con que pagaste',
@@ -90,6 +90,7 @@ export const tracking = bilingual(
     },
     push: {
       channel: 'Tus pedidos',
+      title: 'Pedido %{number}',
       offer: '¿Quieres que el teléfono te avise de cada paso de la entrega?',
       accept: 'Activar los avisos',
     },
@@ -136,9 +137,9 @@ export const tracking = bilingual(
         other: '%{count} points went back to your balance.',
       },
       reason: {
-        cancelled: 'For the cancellation',
-        missing_items: 'For what was missing',
-        stray: 'For a payment that came late, twice or in the wrong amount',
+        cancelled: '%{amount} for the cancellation',
+        missing_items: '%{amount} for what was missing',
+        stray: '%{amount} from a payment that came late, twice or in the wrong amount',
       },
       state: {
         pending: 'Going back the same way that you paid',
@@ -177,6 +178,7 @@ export const tracking = bilingual(
     },
     push: {
       channel: 'Your orders',
+      title: 'Order %{number}',
       offer: 'Would you like your phone to tell you about each step of the delivery?',
       accept: 'Turn on notifications',
     },

@@ -1,8 +1,15 @@
 import { LIVE_UNAUTHORIZED } from '@jabita/core/live';
+import { DAY, SECOND } from '@jabita/core/time';
+import { AppState } from 'react-native';
 import { keepSocketOpen } from '../../services/live-socket';
 import { api } from '../api';
-import { socketChanged } from '../connection';
-import type { Store } from '../store';
+import { selectIsLive, selectIsOnline, socketChanged } from '../connection';
+import { selectOrders } from '../orders';
+import { selectProfile } from '../profile';
+import type { State, Store } from '../store';
+import { watch } from './watch';
+
+const POLL_EVERY_MS = 10 * SECOND;
 
 interface Line {
   apiUrl: string;
@@ -11,17 +18,40 @@ interface Line {
   onUnauthorized(): void;
 }
 
+/** A closed order's photo or refund can follow it by some hours. */
+function expectsNews(state: State): boolean {
+  return (
+    selectProfile(state)?.role === 'staff' ||
+    selectOrders(state).some(({ closedAt }) => !closedAt || Date.now() - Date.parse(closedAt) < DAY)
+  );
+}
+
+function needsPolling(state: State): boolean {
+  const isInView = AppState.currentState !== 'background';
+  return isInView && selectIsOnline(state) && !selectIsLive(state) && expectsNews(state);
+}
+
 /** A live message carries no data worth keeping: it says that it is time to look again. */
-export function followOrders({ dispatch }: Store, { onUnauthorized, ...line }: Line): void {
-  keepSocketOpen({
+export function followOrders(store: Store, { onUnauthorized, ...line }: Line): void {
+  const lookAgain = (): unknown => store.dispatch(api.util.invalidateTags(['Orders']));
+
+  const socket = keepSocketOpen({
     ...line,
     onMessage() {
-      dispatch(socketChanged(true));
-      dispatch(api.util.invalidateTags(['Orders']));
+      store.dispatch(socketChanged(true));
+      lookAgain();
     },
     onClose(code) {
-      dispatch(socketChanged(false));
+      store.dispatch(socketChanged(false));
       if (code === LIVE_UNAUTHORIZED) onUnauthorized();
     },
+  });
+
+  watch(store, selectIsOnline, (isOnline) => isOnline && socket.replace());
+  const returns = AppState.addEventListener('change', (to) => to === 'active' && socket.replace());
+  const polls = setInterval(() => needsPolling(store.getState()) && lookAgain(), POLL_EVERY_MS);
+  line.signal.addEventListener('abort', () => {
+    returns.remove();
+    clearInterval(polls);
   });
 }

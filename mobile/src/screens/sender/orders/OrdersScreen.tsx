@@ -1,13 +1,62 @@
 import type { ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Loaded } from '../../../components/states/Loaded';
+import { PullToRefresh } from '../../../components/states/PullToRefresh';
+import { Signpost } from '../../../components/states/Signpost';
+import { Button } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
 import { TopBar } from '../../../components/ui/TopBar';
 import { useWording } from '../../../i18n/wording';
+import { selectOrders } from '../../../store/orders';
+import { useOrdersInfiniteQuery } from '../../../store/orders-api';
+import { useAppSelector } from '../../../store/store';
+import { pageContent } from '../../../theme/layout';
+import type { ScreenProps } from '../../../types/routes';
+import { OrderRow } from './OrderRow';
 
-export default function OrdersScreen(): ReactNode {
+export default function OrdersScreen({ navigation }: ScreenProps<'Orders'>): ReactNode {
   const { t } = useWording();
+  const query = useOrdersInfiniteQuery();
+  const orders = useAppSelector(selectOrders);
+  const readMore = (): unknown => query.hasNextPage && query.fetchNextPage();
+
   return (
     <Screen>
       <TopBar isTab title={t('screens.Orders')} />
+      <Loaded query={query}>
+        {() => (
+          <FlatList
+            data={orders}
+            renderItem={({ item }) => <OrderRow order={item} />}
+            contentContainerStyle={[pageContent, styles.tall]}
+            refreshControl={<PullToRefresh query={query} />}
+            onEndReached={readMore}
+            ListFooterComponent={
+              query.hasNextPage ? (
+                <Button
+                  kind="quiet"
+                  label={t('tracking.more')}
+                  busy={query.isFetchingNextPage}
+                  onPress={readMore}
+                />
+              ) : null
+            }
+            ListEmptyComponent={
+              <Signpost
+                icon="receipt-outline"
+                title={t('tracking.empty.title')}
+                message={t('tracking.empty.message')}
+                action={{
+                  label: t('tracking.empty.action'),
+                  onPress: () => navigation.navigate('Home'),
+                }}
+              />
+            }
+          />
+        )}
+      </Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ tall: { flexGrow: 1 } });
