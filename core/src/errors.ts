@@ -65,6 +65,7 @@ export const FIELD_PROBLEMS = [
   'municipality_invalid',
   'amount_invalid',
   'amount_ambiguous',
+  'wrong_currency',
 ] as const;
 
 export type FieldProblem = (typeof FIELD_PROBLEMS)[number];

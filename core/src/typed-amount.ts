@@ -33,3 +33,14 @@ export function parseAmount(text: string): TypedAmount {
   if (!Number.isSafeInteger(cents)) return { problem: 'amount_invalid' };
   return { cents: NEGATIVE.test(signed) ? 0 - cents : cents, currency };
 }
+
+/** For a price, whose currency is already known: a mark of the other one is refused. */
+export function parseAmountIn(
+  currency: Currency,
+  text: string,
+): { cents: number } | { problem: AmountProblem | 'required' | 'wrong_currency' } {
+  if (!text.trim()) return { problem: 'required' };
+  const amount = parseAmount(text);
+  if ('problem' in amount) return amount;
+  return (amount.currency ?? currency) === currency ? amount : { problem: 'wrong_currency' };
+}

@@ -1,7 +1,7 @@
 import type { FieldError } from '@jabita/core/errors';
 import { formatAmount, type Currency } from '@jabita/core/money';
 import { fold } from '@jabita/core/text';
-import { parseAmount } from '@jabita/core/typed-amount';
+import { parseAmountIn } from '@jabita/core/typed-amount';
 import type { Fault } from './problems';
 
 const YES = /^(yes|y|si|s|true|verdadero|1|x)$/;
@@ -57,12 +57,8 @@ export const list: CellFormat<string[]> = {
 export function amountIn(currency: Currency): CellFormat<number> {
   return {
     read(cell) {
-      if (!cell) return { problem: 'required' };
-      const amount = parseAmount(cell);
-      if ('problem' in amount) return amount;
-      return (amount.currency ?? currency) === currency
-        ? { read: amount.cents }
-        : { problem: 'wrong_currency' };
+      const amount = parseAmountIn(currency, cell);
+      return 'problem' in amount ? amount : { read: amount.cents };
     },
     write: (cents) => formatAmount(cents),
     restate: (fault) => ({ ...fault, limit: fault.limit && fault.limit / 100 }),

@@ -109,6 +109,7 @@ export const fields = bilingual<Record<FieldProblem, string>>(
     municipality_invalid: 'Elige un municipio de esa provincia.',
     amount_invalid: 'Escribe un importe, como 19,50.',
     amount_ambiguous: 'No queda claro si son miles o decimales. Escríbelo como 1234,00.',
+    wrong_currency: 'Ese importe está en otra moneda.',
   },
   {
     required: 'This is needed.',
@@ -123,5 +124,6 @@ export const fields = bilingual<Record<FieldProblem, string>>(
     municipality_invalid: 'Choose a municipality of that province.',
     amount_invalid: 'Type an amount, like 19.50.',
     amount_ambiguous: 'That could be thousands or decimals. Type it like 1234.00.',
+    wrong_currency: 'That amount is in another currency.',
   },
 );
