@@ -32,6 +32,7 @@ test('a new product needs only its essentials, and is in stock only where it say
   expect(coffee.maxPerOrder).toEqual({ granma: LIMITS.lineQty });
   expect(coffee.stock.holguin).toEqual({ inStock: false, maxPerOrder: 3 });
   expect(await staff.get('/staff/products')).toContainEqual(coffee);
+  expect(await staff.get(`/staff/products/${coffee.id}`)).toEqual(coffee);
 });
 
 test('an edit changes only what it names, and no order already placed', async () => {

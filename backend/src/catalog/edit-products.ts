@@ -5,7 +5,7 @@ import { ApiError, found, invalidField } from '../http/api-error';
 import { prepareCatalogImage } from '../media/pictures';
 import type { Parts } from '../parts';
 import type { ProductRow } from '../store/catalog';
-import type { Transaction } from '../store/store';
+import type { Tables, Transaction } from '../store/store';
 import { editCatalog } from './edit-catalog';
 import { changedProduct, createdProduct } from './product-rows';
 
@@ -27,8 +27,8 @@ async function checkChanges(
   }
 }
 
-async function productOf(tx: Transaction, id: string): Promise<ProductRow> {
-  const [product] = await tx.products.getMany([id]);
+export async function productOf(tables: Tables, id: string): Promise<ProductRow> {
+  const [product] = await tables.products.getMany([id]);
   return found(product);
 }
 

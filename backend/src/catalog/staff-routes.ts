@@ -12,10 +12,11 @@ import {
 import { LIMITS } from '@jabita/core/limits';
 import * as z from 'zod/mini';
 import type { Api } from '../http/api';
+import { prepareReply, sendPrepared } from '../http/prepared-reply';
 import { enableUploads, readUploadedFile } from '../http/uploads';
 import type { Parts } from '../parts';
 import type { ProductRow } from '../store/catalog';
-import { addProductImage, changeProduct, createProduct } from './edit-products';
+import { addProductImage, changeProduct, createProduct, productOf } from './edit-products';
 import { changeProvince } from './edit-province';
 import { exportProducts } from './export-products';
 import { importProducts } from './import-products';
@@ -26,8 +27,19 @@ export async function staffCatalogRoutes(app: Api, parts: Parts): Promise<void> 
   const consumes = ['multipart/form-data'];
   await enableUploads(app);
 
-  app.get('/staff/products', { schema: { response: { 200: z.array(staffProduct) } } }, async () =>
-    (await parts.store.products.all()).map(present),
+  app.get(
+    '/staff/products',
+    { schema: { response: { 200: z.array(staffProduct) } } },
+    async (_request, reply) => {
+      const products = (await parts.store.products.all()).map(present);
+      return sendPrepared(reply, await prepareReply(products), 'no-store');
+    },
+  );
+
+  app.get(
+    '/staff/products/:id',
+    { schema: { params: byId, response: { 200: staffProduct } } },
+    async ({ params }) => present(await productOf(parts.store, params.id)),
   );
 
   app.post(
