@@ -9,16 +9,18 @@ interface Props {
   list: ReactNode;
   /** Shown only where `useHasRoomBeside` says that it fits. */
   detail: ReactNode;
+  /** For unsaved work: where only one side fits, as when a tablet is turned, the detail stays. */
+  holdsDetail?: boolean;
 }
 
 /** Each side is a `Screen` of its own. */
-export function ListBesideDetail({ list, detail }: Props): ReactNode {
+export function ListBesideDetail({ list, detail, holdsDetail }: Props): ReactNode {
   const styles = useStyles();
   const hasRoom = useHasRoomBeside();
   return (
     <View style={styles.panes}>
-      <View style={hasRoom ? styles.list : layout.fill}>{list}</View>
-      {hasRoom && <View style={layout.fill}>{detail}</View>}
+      {(hasRoom || !holdsDetail) && <View style={hasRoom ? styles.list : layout.fill}>{list}</View>}
+      {(hasRoom || holdsDetail) && <View style={layout.fill}>{detail}</View>}
     </View>
   );
 }

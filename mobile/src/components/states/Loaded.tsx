@@ -12,15 +12,23 @@ interface Props<Data> {
   query: Query<Data>;
   /** For a screen whose own header needs the data: stands above the skeleton or the error. */
   headerMeanwhile?: ReactNode;
+  /** For data too large to fetch on every return. */
+  freshForMs?: number;
   children(data: Data): ReactNode;
 }
 
 /** Owns a screen's skeleton, its error and retry, its "Last updated", and refetching on return. */
-export function Loaded<Data>({ query, headerMeanwhile, children }: Props<Data>): ReactNode {
+export function Loaded<Data>({
+  query,
+  headerMeanwhile,
+  freshForMs,
+  children,
+}: Props<Data>): ReactNode {
   const { currentData: data, error, fulfilledTimeStamp = 0 } = query;
   const isOnline = useAppSelector(selectIsOnline);
   const refetch = (): unknown => query.refetch();
-  useOnReturn(refetch);
+  const isFresh = (): boolean => !!freshForMs && Date.now() - fulfilledTimeStamp < freshForMs;
+  useOnReturn(() => isFresh() || refetch());
 
   if (data === undefined) {
     return (
