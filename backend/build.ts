@@ -1,6 +1,9 @@
 import { build } from 'esbuild';
-import manifest from './package.json';
 
+const LOADED_AT_FIRST_USE = ['papaparse', 'read-excel-file', 'sharp', 'yauzl'];
+const READ_THEIR_OWN_FILES = ['@fastify/swagger', 'graphile-worker', 'pg', 'pino'];
+
+// Node spends half of a start finding thousands of small modules, so the libraries are bundled too.
 await build({
   entryPoints: ['src/main.ts', 'src/admin.ts'],
   outdir: 'dist',
@@ -8,5 +11,7 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  external: Object.keys(manifest.dependencies).filter((name) => name !== '@jabita/core'),
+  external: [...LOADED_AT_FIRST_USE, ...READ_THEIR_OWN_FILES],
+  // CommonJS libraries need `require`, which an ES module lacks.
+  banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
 });

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { DEV_MARK_TABLE } from '@jabita/backend/postgres/dev-mark';
+import { upload, workbook } from '@jabita/backend/tables/test/files';
 import { succeeded } from '@jabita/backend/test/client';
 import { expect, test } from 'vitest';
 import { freePort, HOST, runToEnd, SERVER } from '../shop/processes';
@@ -51,4 +52,17 @@ test('SIGTERM to npm start finishes the request and the job under way', async (c
   expect(await shop.sql('select state from refunds')).toEqual([{ state: 'sent' }]);
   expect(await runningJobs(shop)).toEqual([]);
   expect(shop.server.log.at(-1).msg).toBe('stopped');
+});
+
+test('the built server finds the libraries that it loads at first use', async (context) => {
+  const { staff, visitor } = await during(context, startShop());
+  const priceList = workbook([
+    ['sku', 'price_eur'],
+    ['arroz', 12],
+  ]);
+
+  succeeded(await upload(staff, '/staff/products/import', priceList));
+
+  expect(await visitor.get('/products')).toMatchObject([{ priceEurCents: 1200 }]);
+  expect((await visitor.get('/openapi.json')).paths).toHaveProperty(['/orders']);
 });

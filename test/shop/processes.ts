@@ -6,7 +6,8 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export const HOST = '127.0.0.1';
-export const SERVER = [process.execPath, 'backend/dist/main.js'];
+// As `npm start` and `npm run admin` run them, but without reading .env.
+export const SERVER = [process.execPath, '--max-old-space-size=1024', 'backend/dist/main.js'];
 export const ADMIN = [process.execPath, 'backend/dist/admin.js'];
 
 // Nothing else is inherited, so no setting of a real shop can reach a test's server.
@@ -37,6 +38,9 @@ export function runToEnd([file, ...args], variables, cwd) {
 export async function spawnServer(variables, [file, ...args] = SERVER) {
   const child = spawn(file, args, optionsFor(variables));
   const exited = once(child, 'close').then(([code, signal]) => code ?? signal);
+  const leaveNoOrphan = () => child.kill();
+  process.once('exit', leaveNoOrphan);
+  child.once('exit', () => process.off('exit', leaveNoOrphan));
   const log = [];
   let errors = '';
   child.stderr.on('data', (text) => (errors += text));
