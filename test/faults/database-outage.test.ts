@@ -21,6 +21,8 @@ test.concurrent.for([
     await sender.fillCart([[rice, 2]]);
     const checkout = await sender.checkoutBody({ paymentMethod: 'bank_transfer' });
     const heard = await shop.watch(sender);
+    // A busy moment leaves the server with idle connections.
+    await Promise.all(Array.from({ length: 8 }, () => staff.reload(refunded)));
 
     // The link breaks as the gateway takes the refund, so the job cannot record that it is done.
     const payment = gateway.payments.get(gatewayRef);

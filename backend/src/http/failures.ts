@@ -9,6 +9,10 @@ export function codeOf(error: unknown): string | undefined {
   return error instanceof Error && 'code' in error ? String(error.code) : undefined;
 }
 
+/** What pg says, with no code, when a connection is lost or hangs. */
+export const LOST_CONNECTION =
+  /^(Connection terminated|timeout ex(ceeded|pired)|Query read timeout|Client (has|was) .* queryable)/;
+
 const TELLING_FIELDS = ['code', 'syscall', 'responseCode', 'table', 'constraint'];
 
 /**
@@ -20,7 +24,8 @@ export function describeFailure(error: unknown): string {
   if (!(cause instanceof Error)) return 'Unknown failure';
   if (cause instanceof ServiceFailure) return cause.message;
   const facts = Object.entries(cause).filter(([key, fact]) => TELLING_FIELDS.includes(key) && fact);
-  return [cause.name, ...facts.map(([, fact]) => String(fact))].join(' ');
+  const name = LOST_CONNECTION.exec(cause.message)?.[0] ?? cause.name;
+  return [name, ...facts.map(([, fact]) => String(fact))].join(' ');
 }
 
 export function framesOf(error: unknown): string[] {

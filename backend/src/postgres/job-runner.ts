@@ -47,7 +47,7 @@ export async function runJobs(
     stopWatching();
     await Promise.all(lanes.map((lane) => lane.stop()));
     // Waits in line behind the queries that finish the last jobs, which ending the pool would drop.
-    await pool.query('select').catch(surviveOutage);
+    await pool.query('select').catch(() => undefined);
     await pool.end();
     process.off('unhandledRejection', surviveOutage);
   };

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@jabita/core/time';
 import { Pool, type ClientConfig, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
-import { codeOf, rootCause } from '../http/failures';
+import { codeOf, LOST_CONNECTION, rootCause } from '../http/failures';
 
 // Shorter than the app's 15 seconds, so that the sender hears why.
 const PATIENCE_MS = 10 * SECOND;
@@ -31,18 +31,22 @@ export function createPool(url: string, max: number, log: Logger, config?: PoolC
   return pool;
 }
 
+/** After an outage any of them may be dead, and would cost a request its whole time-out. */
+export function dropIdleConnections(pool: Pool): void {
+  for (let idle = pool.idleCount; idle > 0; idle--) {
+    pool.connect((_error, client) => client?.release(true));
+  }
+}
+
 // Socket errors, and the SQLSTATE classes for connections, resources and shutdowns.
 const OUTAGE_CODE = /^(E(CONN|HOST|NET|AI_)\w+|EPIPE|ETIMEDOUT|ENOTFOUND|(08|53|57)\w{3}|55000)$/;
-// pg gives these no code.
-const OUTAGE_MESSAGE =
-  /^(Connection terminated|timeout ex(ceeded|pired)|Query read timeout|Client (has|was))/;
 
 export function isOutage(error: unknown): boolean {
   const cause = rootCause(error);
   return (
     cause instanceof Error &&
     (OUTAGE_CODE.test(codeOf(cause) ?? '') ||
-      OUTAGE_MESSAGE.test(cause.message) ||
+      LOST_CONNECTION.test(cause.message) ||
       // A stopped PostgreSQL removes its Unix socket.
       cause.message.startsWith('connect ENOENT'))
   );

@@ -3,7 +3,7 @@ import type { Clock, Store } from '../store/store';
 import { ChangeFeed } from './change-feed';
 import { runJobs } from './job-runner';
 import { migrate } from './migrate';
-import { createPool, isOutage } from './pool';
+import { createPool, dropIdleConnections, isOutage } from './pool';
 import { tablesOn } from './tables/all-tables';
 import { inTransaction } from './transaction';
 
@@ -20,6 +20,9 @@ export async function openPostgresStore(
 
   await migrate(databaseUrl, log);
   await feed.listen();
+  feed.subscribe(({ type }) => {
+    if (type === 'reconnected') dropIdleConnections(pool);
+  });
 
   return {
     ...tablesOn(pool),
