@@ -12,10 +12,12 @@ main{box-sizing:border-box;width:calc(100% - 32px);max-width:30rem;margin:-28px 
 padding:20px;border:1px solid var(--border);border-radius:18px;background:var(--surface)}
 main>:first-child{margin-top:0}
 main p{margin-bottom:0}
+h1{line-height:1.2}
 h2{margin:20px 0 4px;font-size:1em}
 ul{margin:0;padding:0;list-style:none}
-li{padding:10px 0 10px 2.6em;border-bottom:1px solid var(--border)}
-li b{float:left;margin-left:-2.6em;color:var(--link)}
+li{padding:10px 0 10px 2.8em;border-bottom:1px solid var(--border)}
+li:last-child{border:0}
+li b{float:left;margin-left:-2.8em;color:var(--link)}
 i,main p{color:var(--textSoft);font-style:normal}
 i{display:inline-block}
 div{display:flex;margin:-2px}

@@ -27,18 +27,17 @@ function isProxyList(value: string): boolean {
   return value.split(',').every((address) => proxyAddress.safeParse(address.trim()).success);
 }
 
+const wholeLogin = z.refine(hasWholeLogin, 'must have any # / or ? in its login percent-encoded');
 const secureAddress = given.check(
   z.refine(isSecureAddress, 'must be an https address, unless it is on loopback'),
   z.overwrite((address) => address.replace(/\/+$/, '')),
 );
 
 export const environment = z.object({
-  DATABASE_URL: matching(/^postgres(ql)?:\/\//, 'a postgres:// address'),
+  DATABASE_URL: matching(/^postgres(ql)?:\/\//, 'a postgres:// address').check(wholeLogin),
   PUBLIC_URL: secureAddress.check(z.refine(hasNoPath, 'must have nothing after the host and port')),
   SECRET_KEY: matching(/^.{32,}$/, '32 characters or more'),
-  SMTP_URL: matching(/^smtps?:\/\/./, 'an smtp:// or smtps:// address').check(
-    z.refine(hasWholeLogin, 'must have any # / or ? in its login percent-encoded'),
-  ),
+  SMTP_URL: matching(/^smtps?:\/\/./, 'an smtp:// or smtps:// address').check(wholeLogin),
   MAIL_FROM: matching(/\S@\S/, 'an e-mail address'),
   SUPPORT_EMAIL: matching(/^\S+@\S+$/, 'an e-mail address'),
   OPERATOR_NAME: given,
