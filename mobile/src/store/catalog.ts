@@ -1,5 +1,6 @@
-import type { Province } from '@jabita/core/api/catalog';
-import { CAPITAL, type ProvinceId } from '@jabita/core/provinces';
+import type { Product, Province } from '@jabita/core/api/catalog';
+import { limitIn } from '@jabita/core/cart';
+import { CAPITAL, PROVINCE_NAMES, type ProvinceId } from '@jabita/core/provinces';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectCatalog } from './catalog-api';
 import { recipientsApi } from './recipients-api';
@@ -21,4 +22,13 @@ export function selectProvinceId(state: State): ProvinceId {
 export function selectProvince(state: State): Province | undefined {
   const provinceId = selectProvinceId(state);
   return selectCatalog(state)?.provinces.find((province) => province.id === provinceId);
+}
+
+export function selectProvinceName(state: State): string {
+  return PROVINCE_NAMES[selectProvinceId(state)];
+}
+
+/** How many units one order can take to the province being shopped; 0 where it is not on sale. */
+export function selectLimit(state: State, product: Product): number {
+  return limitIn(selectProvinceId(state), product);
 }

@@ -11,7 +11,6 @@ export const shop = bilingual(
     paused: 'Por ahora no tomamos pedidos para %{province}.',
     nameCard: {
       title: '¿Cómo te llamas?',
-      hint: 'Así tu familia sabrá quién le envía.',
       label: 'Tu nombre',
       dismiss: 'Ahora no',
     },
@@ -31,6 +30,7 @@ export const shop = bilingual(
     emptyProvince: 'Todavía no hay productos para %{province}',
     changeProvince: 'Cambiar de provincia',
     combo: 'Combo',
+    contents: 'Qué trae',
     sort: {
       title: 'Ordenar',
       short: { name: 'Nombre', cheapest: 'Precio', dearest: 'Precio' },
@@ -42,6 +42,7 @@ export const shop = bilingual(
     },
     favorite: 'Guardar en favoritos: %{name}',
     unfavorite: 'Quitar de favoritos: %{name}',
+    signInToSave: 'Entra para guardar tus favoritos.',
     noFavorites: 'Todavía no tienes favoritos',
     favoritesAdvice: 'Toca el corazón de lo que mandas siempre, y lo tendrás aquí a mano.',
     available: 'Disponible en %{province}',
@@ -53,6 +54,7 @@ export const shop = bilingual(
     next: 'Siguiente',
     gone: 'Este producto ya no está a la venta',
     goneAdvice: 'Puede que tengamos otro parecido.',
+    seeSimilar: 'Ver otros parecidos',
     addToCart: 'Añadir al carrito',
     viewCart: 'Ver carrito',
     lowerTo: 'Bajar a %{limit}',
@@ -73,7 +75,6 @@ export const shop = bilingual(
     paused: 'We are not taking orders for %{province} right now.',
     nameCard: {
       title: 'What is your name?',
-      hint: 'So your family knows who it is from.',
       label: 'Your name',
       dismiss: 'Not now',
     },
@@ -93,6 +94,7 @@ export const shop = bilingual(
     emptyProvince: 'No products for %{province} yet',
     changeProvince: 'Change province',
     combo: 'Bundle',
+    contents: 'What is inside',
     sort: {
       title: 'Sort',
       short: { name: 'Name', cheapest: 'Price', dearest: 'Price' },
@@ -104,6 +106,7 @@ export const shop = bilingual(
     },
     favorite: 'Save to favourites: %{name}',
     unfavorite: 'Remove from favourites: %{name}',
+    signInToSave: 'Sign in to keep your favourites.',
     noFavorites: 'No favourites yet',
     favoritesAdvice: 'Tap the heart on what you always send, and it will be at hand here.',
     available: 'Available in %{province}',
@@ -115,6 +118,7 @@ export const shop = bilingual(
     next: 'Next',
     gone: 'This product is no longer on sale',
     goneAdvice: 'We may have another like it.',
+    seeSimilar: 'See others like it',
     addToCart: 'Add to cart',
     viewCart: 'View cart',
     lowerTo: 'Lower to %{limit}',

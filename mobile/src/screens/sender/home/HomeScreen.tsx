@@ -1,13 +1,19 @@
 import type { ReactNode } from 'react';
+import { Loaded } from '../../../components/states/Loaded';
 import { Screen } from '../../../components/ui/Screen';
-import { TopBar } from '../../../components/ui/TopBar';
-import { useWording } from '../../../i18n/wording';
+import { StatusBarCover } from '../../../components/ui/StatusBarCover';
+import { useCatalogQuery } from '../../../store/catalog-api';
+import { Greeting } from './Greeting';
+import { Storefront } from './Storefront';
 
 export default function HomeScreen(): ReactNode {
-  const { t } = useWording();
+  const query = useCatalogQuery();
   return (
     <Screen>
-      <TopBar isTab title={t('screens.Home')} />
+      <Loaded query={query} headerMeanwhile={<Greeting />}>
+        {(catalog) => <Storefront catalog={catalog} refetch={query.refetch} />}
+      </Loaded>
+      <StatusBarCover />
     </Screen>
   );
 }

@@ -1,0 +1,34 @@
+import type { Language } from './preferences';
+
+export interface Description {
+  summary: string;
+  /** What a combo holds. */
+  contents: { count?: number; name: string }[];
+}
+
+const CONTENTS_HEADING = /\b(?:incluye|contiene|includes|contains)\s*:/i;
+const COUNTED = /^(\d+)\s*(?:×|x\s)\s*(.+)$/i;
+
+function contentOf(entry: string): Description['contents'][number] {
+  const [, count, name] = COUNTED.exec(entry) ?? [];
+  return name ? { count: Number(count), name } : { name: entry };
+}
+
+/** Reads "Para el mes. Incluye: 2 × Arroz; 1 × Aceite." as a sentence and a list. */
+export function descriptionIn(
+  language: Language,
+  { descriptionEs, descriptionEn }: { descriptionEs: string; descriptionEn: string },
+): Description {
+  const text = (language === 'en' && descriptionEn) || descriptionEs;
+  const heading = CONTENTS_HEADING.exec(text);
+  if (!heading) return { summary: text, contents: [] };
+
+  const entries = text
+    .slice(heading.index + heading[0].length)
+    .split(/[;\n]/)
+    .map((entry) => entry.trim().replace(/^[-•*]\s*|\.$/g, ''));
+  return {
+    summary: text.slice(0, heading.index).trim(),
+    contents: entries.filter(Boolean).map(contentOf),
+  };
+}

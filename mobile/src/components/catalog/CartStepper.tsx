@@ -1,0 +1,21 @@
+import type { CartLine } from '@jabita/core/api/cart';
+import { LIMITS } from '@jabita/core/limits';
+import type { ReactNode } from 'react';
+import { useWording } from '../../i18n/wording';
+import { qtySet } from '../../store/edits';
+import { useAppDispatch } from '../../store/store';
+import { Stepper } from '../ui/Stepper';
+
+/** It runs past the province's limit, which `LineProblemNotice` then explains. */
+export function CartStepper({ line: { product, qty } }: { line: CartLine }): ReactNode {
+  const { nameOf } = useWording();
+  const dispatch = useAppDispatch();
+  return (
+    <Stepper
+      name={nameOf(product)}
+      value={qty}
+      max={LIMITS.lineQty}
+      onChange={(value) => dispatch(qtySet({ product, qty: value }))}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { Product } from '@jabita/core/api/catalog';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, type ListRenderItem, type ViewStyle } from 'react-native';
+import { pageContent } from '../../theme/layout';
+import { PullToRefresh } from '../states/PullToRefresh';
+import type { Query } from '../states/query';
+import { ProductRow } from './ProductRow';
+
+interface Props {
+  products: Product[];
+  /** What a pull refreshes. */
+  query: Pick<Query, 'refetch'>;
+  empty: ReactElement;
+  contentStyle?: ViewStyle;
+}
+
+const renderRow: ListRenderItem<Product> = ({ item }) => <ProductRow product={item} />;
+
+export function ProductList({ products, query, empty, contentStyle }: Props): ReactNode {
+  return (
+    <FlatList
+      data={products}
+      renderItem={renderRow}
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
+      windowSize={7}
+      ListEmptyComponent={empty}
+      refreshControl={<PullToRefresh query={query} />}
+      contentContainerStyle={[pageContent, styles.content, contentStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,0 +1,77 @@
+import { LIMITS } from '@jabita/core/limits';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Field } from '../../../components/ui/Field';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useWording } from '../../../i18n/wording';
+import { chose } from '../../../store/choices';
+import { profileChanged } from '../../../store/edits';
+import { selectProfile } from '../../../store/profile';
+import { useAppDispatch, useAppSelector } from '../../../store/store';
+import { layout } from '../../../theme/layout';
+import { space } from '../../../theme/tokens';
+
+export function NameCard(): ReactNode {
+  const { t } = useWording();
+  const dispatch = useAppDispatch();
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState<string>();
+  const isAsking = useAppSelector(
+    (state) => selectProfile(state)?.displayName === '' && !state.choices.nameCardDismissed,
+  );
+  if (!isAsking) return null;
+
+  function save(): void {
+    const displayName = typed.trim();
+    if (displayName) dispatch(profileChanged({ displayName }));
+    else setError(t('fields.required'));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <Text variant="strong" role="heading" style={layout.fill}>
+          {t('shop.nameCard.title')}
+        </Text>
+        <IconButton
+          icon="close"
+          color="textMuted"
+          label={t('shop.nameCard.dismiss')}
+          onPress={() => dispatch(chose({ nameCardDismissed: true }))}
+          style={styles.dismiss}
+        />
+      </Row>
+      <Row style={styles.form}>
+        <View style={layout.fill}>
+          <Field
+            hideLabel
+            label={t('shop.nameCard.label')}
+            placeholder={t('shop.nameCard.label')}
+            autoComplete="name"
+            autoCapitalize="words"
+            enterKeyHint="done"
+            maxLength={LIMITS.nameChars}
+            value={typed}
+            error={error}
+            onChangeText={(text) => {
+              setTyped(text);
+              setError(undefined);
+            }}
+            onSubmitEditing={save}
+          />
+        </View>
+        <Button label={t('common.save')} onPress={save} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: space.xs },
+  dismiss: { marginRight: -space.md },
+  form: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,59 @@
+import type { Category, Product } from '@jabita/core/api/catalog';
+import { LIMITS } from '@jabita/core/limits';
+import { memo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Price } from '../../../components/catalog/Price';
+import { StockPill } from '../../../components/catalog/StockPill';
+import { Column } from '../../../components/ui/Column';
+import { Pill } from '../../../components/ui/Pill';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useWording } from '../../../i18n/wording';
+import { selectLimit } from '../../../store/catalog';
+import { useAppSelector } from '../../../store/store';
+import { pageContent } from '../../../theme/layout';
+import { DescriptionCard } from './DescriptionCard';
+import { ProductPictures } from './ProductPictures';
+
+interface Props {
+  product: Product;
+  categories: Category[];
+}
+
+export const ProductPage = memo(function ProductPage({ product, categories }: Props): ReactNode {
+  const { t, nameOf } = useWording();
+  const limit = useAppSelector((state) => selectLimit(state, product));
+  const category = categories.find(({ id }) => id === product.categoryId);
+
+  return (
+    <ScrollView tabIndex={0}>
+      <ProductPictures product={product} />
+      <View style={pageContent}>
+        <Column gap="xs">
+          {category && (
+            <Text variant="label" color="textMuted" style={styles.category}>
+              {nameOf(category)}
+            </Text>
+          )}
+          <Text variant="title" role="heading">
+            {nameOf(product)}
+          </Text>
+          <Row wrap gap="md">
+            <Price product={product} variant="title" />
+            <Text color="textMuted">{product.unit}</Text>
+          </Row>
+        </Column>
+        <Row wrap>
+          <StockPill product={product} />
+          {product.keepCold && <Pill icon="snow" label={t('shop.keepCold')} />}
+          {limit > 0 && limit < LIMITS.lineQty && (
+            <Pill tone="neutral" label={t('shop.perOrder', { limit })} />
+          )}
+        </Row>
+        <DescriptionCard product={product} />
+      </View>
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({ category: { textTransform: 'uppercase' } });
