@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { asFailure } from '../../store/api';
+import { space } from '../../theme/tokens';
+import type { Query } from '../states/query';
+import { Skeleton } from '../states/Skeleton';
+import { TableFailure } from './TableFailure';
+
+/** Stands under a chosen file, on a padded page, while it is read or when it cannot be. */
+export function TableReading({ query }: { query: Query }): ReactNode {
+  if (query.isFetching && !query.currentData) {
+    return (
+      <View style={styles.unpadded}>
+        <Skeleton />
+      </View>
+    );
+  }
+  return query.error && <TableFailure failure={asFailure(query.error)} onRetry={query.refetch} />;
+}
+
+const styles = StyleSheet.create({ unpadded: { margin: -space.lg } });
