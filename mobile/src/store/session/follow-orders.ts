@@ -7,9 +7,12 @@ import { selectIsLive, selectIsOnline, socketChanged } from '../connection';
 import { selectOrders } from '../orders';
 import { selectProfile } from '../profile';
 import type { State, Store } from '../store';
+import { paced } from './paced';
 import { watch } from './watch';
 
 const POLL_EVERY_MS = 10 * SECOND;
+// Staff hear of every order, and a colleague can move fifty at once.
+const LOOK_AT_MOST_EVERY_MS = SECOND;
 
 interface Line {
   apiUrl: string;
@@ -33,7 +36,10 @@ function needsPolling(state: State): boolean {
 
 /** A live message carries no data worth keeping: it says that it is time to look again. */
 export function followOrders(store: Store, { onUnauthorized, ...line }: Line): void {
-  const lookAgain = (): unknown => store.dispatch(api.util.invalidateTags(['Orders']));
+  const lookAgain = paced(
+    () => store.dispatch(api.util.invalidateTags(['Orders'])),
+    LOOK_AT_MOST_EVERY_MS,
+  );
 
   const socket = keepSocketOpen({
     ...line,
