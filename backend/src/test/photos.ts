@@ -6,4 +6,6 @@ export function blankPicture(width = 40, height = 20) {
 
 export const somePhoto = () => blankPicture().jpeg().toBuffer();
 
+export const factsOf = (bytes) => sharp(Buffer.from(bytes)).metadata();
+
 export const HEIC = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');

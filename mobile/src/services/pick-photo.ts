@@ -9,6 +9,7 @@ import type { PickedFile } from '../types/picked-file';
 
 const LONGEST_SIDE = 1600;
 const QUALITY = 0.8;
+const MAY_BE_TRANSPARENT = ['image/png', 'image/webp'];
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -18,8 +19,14 @@ interface PhotoChoice {
   problem?: 'denied' | 'unreadable';
 }
 
-/** Small enough for a poor connection, and JPEG whatever the phone keeps, HEIC included. */
-export async function pickPhoto(source: PhotoSource): Promise<PhotoChoice> {
+/**
+ * Small enough for a poor connection, and JPEG whatever the camera writes, HEIC included. Unless
+ * `alwaysJpeg`, a product's cut-out stays PNG, since JPEG would turn its background black.
+ */
+export async function pickPhoto(
+  source: PhotoSource,
+  { alwaysJpeg = false } = {},
+): Promise<PhotoChoice> {
   try {
     // The system's own library picker needs no permission.
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
@@ -27,18 +34,23 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoChoice> {
     }
     const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const picked = (await launch({ mediaTypes: ['images'] })).assets?.[0];
-    return { photo: picked && (await asSmallJpeg(picked)) };
+    if (!picked) return {};
+    const isCutOut = !alwaysJpeg && MAY_BE_TRANSPARENT.includes(picked.mimeType ?? '');
+    return { photo: await shrunk(picked, isCutOut ? SaveFormat.PNG : SaveFormat.JPEG) };
   } catch {
     return { problem: 'unreadable' };
   }
 }
 
-async function asSmallJpeg({ uri, width, height }: ImagePickerAsset): Promise<PickedFile> {
+async function shrunk(
+  { uri, width, height }: ImagePickerAsset,
+  format: SaveFormat,
+): Promise<PickedFile> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > LONGEST_SIDE) {
     context.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
   }
   const image = await context.renderAsync();
-  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY });
-  return { uri: jpeg.uri, name: 'photo.jpg', type: 'image/jpeg' };
+  const saved = await image.saveAsync({ format, compress: QUALITY });
+  return { uri: saved.uri, name: `photo.${format}`, type: `image/${format}` };
 }

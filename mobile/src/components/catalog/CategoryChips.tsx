@@ -1,16 +1,14 @@
 import type { Category } from '@jabita/core/api/catalog';
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsWide } from '../../hooks/use-is-wide';
 import { useWording } from '../../i18n/wording';
-import { size, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { Chip } from '../ui/Chip';
 import { ChipStrip } from '../ui/ChipStrip';
 import { Row } from '../ui/Row';
 import { Thumbnail } from '../ui/Thumbnail';
-
-/** Left in view before the chosen chip, to show that the strip goes on. */
-const LEAD_IN = size.target * 2;
+import { useChipInView } from '../ui/use-chip-in-view';
 
 interface Props {
   categories: Category[];
@@ -28,15 +26,7 @@ export const CategoryChips = memo(function CategoryChips({
 }: Props): ReactNode {
   const { t, nameOf } = useWording();
   const isWide = useIsWide();
-  const strip = useRef<ScrollView>(null);
-  const [starts, setStarts] = useState<Record<string, number>>({});
-  const chosenStart = starts[chosenId ?? ''] ?? 0;
-
-  useEffect(() => {
-    strip.current?.scrollTo({ x: Math.max(0, chosenStart - LEAD_IN) });
-  }, [chosenStart]);
-
-  const noteStart = (id: string, x: number): void => setStarts((known) => ({ ...known, [id]: x }));
+  const [strip, noteStart] = useChipInView(chosenId);
 
   const group = {
     role: isFilter ? 'radiogroup' : 'group',

@@ -18,7 +18,7 @@ export function ListTools({ queue, selection }: { queue: Queue; selection: Selec
   const { orders = [], isSearching } = queue;
 
   if (selection.isOn) {
-    const hasAll = selection.chosen.length >= orders.length;
+    const hasAll = orders.every((order) => selection.isChosen(order));
     return (
       <Row spread wrap style={styles.tools}>
         <Button

@@ -37,9 +37,7 @@ export function SelectionBar({
   const { chosen } = selection;
   const step = sharedStep(chosen);
   // As they are now: no courier should leave with an order that is unpaid, or cancelled since.
-  const printable = listed.filter(
-    (order) => isUnderWay(order.status) && chosen.some(({ id }) => id === order.id),
-  );
+  const printable = listed.filter((order) => isUnderWay(order.status) && selection.isChosen(order));
 
   async function moveAll({ to }: Step): Promise<void> {
     const changes = chosen.map(({ id, status }) => ({ id, from: status, to }));

@@ -1,6 +1,6 @@
 import { Button } from '../../../components/ui/Button';
 import { EmptyQueue } from './EmptyQueue';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { LastUpdated } from '../../../components/states/LastUpdated';
 import type { Order } from '@jabita/core/api/orders';
 import { PullToRefresh } from '../../../components/states/PullToRefresh';
@@ -9,6 +9,7 @@ import { QueueHeader } from './QueueHeader';
 import type { ReactNode } from 'react';
 import type { Selection } from './use-selection';
 import { Ticket } from './Ticket';
+import { space } from '../../../theme/tokens';
 import { pageContent } from '../../../theme/layout';
 import { selectIsOnline } from '../../../store/connection';
 import { useAppSelector } from '../../../store/store';
@@ -29,7 +30,6 @@ export function TicketList({ queue, selection, openId, onOpen }: Props): ReactNo
   const now = useNow();
   const isOnline = useAppSelector(selectIsOnline);
   const { query } = queue;
-  const chosenIds = new Set(selection.chosen.map((order) => order.id));
   const refetch = (): unknown => query.refetch();
   useOnReturn(refetch);
 
@@ -43,7 +43,7 @@ export function TicketList({ queue, selection, openId, onOpen }: Props): ReactNo
             order={item}
             now={now}
             isOpen={item.id === openId}
-            isChosen={selection.isOn ? chosenIds.has(item.id) : undefined}
+            isChosen={selection.isOn ? selection.isChosen(item) : undefined}
             onPress={selection.isOn ? selection.toggle : onOpen}
           />
         )}
@@ -63,7 +63,8 @@ export function TicketList({ queue, selection, openId, onOpen }: Props): ReactNo
         refreshControl={<PullToRefresh query={query} />}
         keyboardShouldPersistTaps="handled"
         windowSize={7}
-        contentContainerStyle={pageContent}
+        style={styles.list}
+        contentContainerStyle={[pageContent, styles.content]}
       />
       {query.fulfilledTimeStamp !== undefined && (!isOnline || query.error) && (
         <LastUpdated
@@ -75,3 +76,9 @@ export function TicketList({ queue, selection, openId, onOpen }: Props): ReactNo
     </>
   );
 }
+
+// Tickets scroll out of sight a little below the province button, and not against it.
+const styles = StyleSheet.create({
+  list: { marginTop: space.sm },
+  content: { paddingTop: space.sm },
+});

@@ -6,6 +6,7 @@ export interface Selection {
   setIsOn(isOn: boolean): void;
   /** As each was when it was chosen, so that the server can refuse one that has moved since. */
   chosen: Order[];
+  isChosen(order: Order): boolean;
   choose(orders: Order[]): void;
   toggle(order: Order): void;
 }
@@ -29,5 +30,6 @@ export function useSelection(viewKey: string): Selection {
     });
   }, []);
 
-  return { isOn, setIsOn, chosen, choose, toggle };
+  const ids = new Set(chosen.map(({ id }) => id));
+  return { isOn, setIsOn, chosen, isChosen: ({ id }) => ids.has(id), choose, toggle };
 }

@@ -1,6 +1,6 @@
 import type { Address } from '@jabita/core/api/recipients';
 import { CUBA_ZONE, formatDayAndTime, type Moment } from '@jabita/core/dates';
-import { Html } from '@jabita/core/html';
+import { html, type Html } from '@jabita/core/html';
 import type { Order } from '@jabita/core/api/orders';
 import { PAPER_STYLE } from './paper-style';
 import { PROVINCE_NAMES } from '@jabita/core/provinces';

@@ -13,7 +13,7 @@ export const PAPER_STYLE = new Html(`
   td { padding: 1mm; border-bottom: 0.5pt solid gray; vertical-align: baseline }
   .narrow { width: 1%; white-space: nowrap; text-align: right }
   .box { display: inline-block; width: 3mm; height: 3mm; border: 1pt solid }
-  .tag { padding: 0 1.5mm; border: 1.5pt solid; border-radius: 1mm; font-size: 9pt; text-transform: uppercase; vertical-align: middle }
+  .tag { padding: 0.6mm 1.5mm; border: 1pt solid; border-radius: 1mm; font-size: 9pt; text-transform: uppercase; vertical-align: middle }
   .numbers { margin-bottom: 2mm }
   .slip { margin-top: 7mm; padding-top: 6mm; border-top: 1pt dashed }
   .halves { display: grid; grid-template-columns: 1fr 1fr; gap: 6mm; align-items: start }

@@ -30,7 +30,7 @@ export function PhotoField({ photo, onChange, onBusy }: Props): ReactNode {
 
   async function pick(source: PhotoSource): Promise<void> {
     onBusy(true);
-    const { photo: picked, problem } = await pickPhoto(source);
+    const { photo: picked, problem } = await pickPhoto(source, { alwaysJpeg: true });
     onBusy(false);
     setTrouble(problem && t(`staffOrders.photoProblem.${problem}`));
     if (picked) onChange(picked);
