@@ -1,5 +1,6 @@
 import type { FieldErrors } from '@jabita/core/errors';
 import { fieldErrorsOf, type Issue } from '@jabita/core/field-errors';
+import { useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -11,7 +12,7 @@ import {
 } from 'react-hook-form';
 import { useWording } from '../i18n/wording';
 
-interface Schema<Parsed> {
+export interface Schema<Parsed> {
   safeParse(
     input: unknown,
   ): { success: true; data: Parsed } | { success: false; error: { issues: Issue[] } };
@@ -44,8 +45,14 @@ export function useSchemaForm<Typed extends FieldValues, Parsed>(
   };
 
   const form = useForm({ defaultValues: defaultValues as DefaultValues<Typed>, resolver });
+  // A second tap can come before the render that disables the button.
+  const submission = useRef<Promise<void>>(null);
   return {
     ...form,
+    handleSubmit: (onValid, onInvalid) => () =>
+      (submission.current ??= form
+        .handleSubmit(onValid, onInvalid)()
+        .finally(() => (submission.current = null))),
     showFieldErrors(errors = {}) {
       for (const [path, error] of Object.entries(errors)) {
         form.setError(path as Path<Typed>, { message: fieldText(error) }, { shouldFocus: true });

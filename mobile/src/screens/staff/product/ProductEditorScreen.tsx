@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../../components/ui/Screen';
-import { TopBar } from '../../../components/ui/TopBar';
-import { useWording } from '../../../i18n/wording';
+import type { ScreenProps } from '../../../types/routes';
+import { ProductEditor } from './ProductEditor';
 
-export default function ProductEditorScreen(): ReactNode {
-  const { t } = useWording();
+export default function ProductEditorScreen({
+  route,
+  navigation,
+}: ScreenProps<'ProductEditor'>): ReactNode {
+  const productId = route.params?.productId;
   return (
-    <Screen>
-      <TopBar title={t('screens.ProductEditor')} />
-    </Screen>
+    <ProductEditor
+      key={productId}
+      productId={productId}
+      onSaved={() => navigation.popTo('Tabs', { screen: 'Catalog' })}
+    />
   );
 }
