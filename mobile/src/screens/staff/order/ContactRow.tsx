@@ -1,13 +1,13 @@
-import { IconButton } from '../../../components/ui/IconButton';
-import { Linking, View } from 'react-native';
+import { formatCubanPhone } from '@jabita/core/phone';
 import type { ReactNode } from 'react';
+import { Linking, View } from 'react-native';
+import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { formatCubanPhone } from '@jabita/core/phone';
-import { layout } from '../../../theme/layout';
-import { openWhatsApp } from '../../../services/whatsapp';
 import { useToast } from '../../../hooks/use-toast';
 import { useWording } from '../../../i18n/wording';
+import { openWhatsApp } from '../../../services/whatsapp';
+import { layout } from '../../../theme/layout';
 
 interface Props {
   name: string | null;

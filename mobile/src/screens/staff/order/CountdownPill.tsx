@@ -1,7 +1,7 @@
-import type { Countdown } from './countdown';
-import { Pill } from '../../../components/ui/Pill';
 import type { ReactNode } from 'react';
+import { Pill } from '../../../components/ui/Pill';
 import { useWording } from '../../../i18n/wording';
+import type { Countdown } from './countdown';
 
 const LOOKS = {
   left: { icon: 'time', tone: 'info' },

@@ -1,5 +1,5 @@
-import { Pill } from '../../../components/ui/Pill';
 import type { ReactNode } from 'react';
+import { Pill } from '../../../components/ui/Pill';
 import { useWording } from '../../../i18n/wording';
 
 export function ExpressPill(): ReactNode {

@@ -1,10 +1,10 @@
-import { Card } from '../../../components/ui/Card';
-import { EventStep } from '../../../components/orders/EventStep';
-import type { ReactNode } from 'react';
 import type { StaffOrder } from '@jabita/core/api/staff-orders';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { personName } from './person-name';
+import { EventStep } from '../../../components/orders/EventStep';
+import { Card } from '../../../components/ui/Card';
 import { useWording } from '../../../i18n/wording';
+import { personName } from './person-name';
 
 export function HistoryCard({ order }: { order: StaffOrder }): ReactNode {
   const { t, whenInCuba } = useWording();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Row } from '../../../components/ui/Row';
 import { StyleSheet, View } from 'react-native';
-import { TONES, type Tone } from '../../../theme/colors';
+import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
+import { TONES, type Tone } from '../../../theme/colors';
 import { layout } from '../../../theme/layout';
 
 interface Props {

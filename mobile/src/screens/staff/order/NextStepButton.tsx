@@ -1,12 +1,12 @@
-import { Button } from '../../../components/ui/Button';
-import { DOUBLE_TAP_MS, untouchable } from './tasks/use-just-pressed';
 import type { Order } from '@jabita/core/api/orders';
 import type { ReactNode } from 'react';
-import { stepFrom, type Step } from './next-step';
+import { Button } from '../../../components/ui/Button';
 import { useDebounced } from '../../../hooks/use-debounced';
-import { useMove } from './tasks/use-move';
-import { useTasks } from './tasks/task';
 import { useWording } from '../../../i18n/wording';
+import { stepFrom, type Step } from './next-step';
+import { useTasks } from './tasks/task';
+import { DOUBLE_TAP_MS, untouchable } from './tasks/use-just-pressed';
+import { useMove } from './tasks/use-move';
 
 export function NextStepButton({ order }: { order: Order }): ReactNode {
   const { t } = useWording();

@@ -1,14 +1,14 @@
+import type { Order } from '@jabita/core/api/orders';
+import { isFailedAttempt, movesFrom } from '@jabita/core/order-moves';
+import { canHaveMissingItems } from '@jabita/core/order-status';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import type { IconName } from '../../../components/ui/Icon';
-import type { Order } from '@jabita/core/api/orders';
-import type { ReactNode } from 'react';
 import { Row } from '../../../components/ui/Row';
-import { StyleSheet } from 'react-native';
-import { useTasks, type TaskKind } from './tasks/task';
-import { canHaveMissingItems } from '@jabita/core/order-status';
-import { isFailedAttempt, movesFrom } from '@jabita/core/order-moves';
-import { size } from '../../../theme/tokens';
 import { useWording } from '../../../i18n/wording';
+import { size } from '../../../theme/tokens';
+import { useTasks, type TaskKind } from './tasks/task';
 
 interface Action {
   kind: TaskKind;

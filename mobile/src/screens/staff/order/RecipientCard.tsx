@@ -1,13 +1,13 @@
-import { Card } from '../../../components/ui/Card';
-import { ContactRow } from './ContactRow';
-import { Divider } from '../../../components/ui/Divider';
-import { Notice } from '../../../components/ui/Notice';
 import type { Order } from '@jabita/core/api/orders';
 import { PROVINCE_NAMES } from '@jabita/core/provinces';
 import type { ReactNode } from 'react';
-import { Text } from '../../../components/ui/Text';
 import { View } from 'react-native';
+import { Card } from '../../../components/ui/Card';
+import { Divider } from '../../../components/ui/Divider';
+import { Notice } from '../../../components/ui/Notice';
+import { Text } from '../../../components/ui/Text';
 import { useWording } from '../../../i18n/wording';
+import { ContactRow } from './ContactRow';
 
 export function RecipientCard({ order }: { order: Order }): ReactNode {
   const { t } = useWording();

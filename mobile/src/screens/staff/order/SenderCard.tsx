@@ -1,13 +1,13 @@
-import { Card } from '../../../components/ui/Card';
-import { ContactRow } from './ContactRow';
-import { CopyButton } from '../../../components/ui/CopyButton';
 import type { Person } from '@jabita/core/api/staff-orders';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/ui/Card';
+import { CopyButton } from '../../../components/ui/CopyButton';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { View } from 'react-native';
-import { layout } from '../../../theme/layout';
 import { useWording } from '../../../i18n/wording';
+import { layout } from '../../../theme/layout';
+import { ContactRow } from './ContactRow';
 
 export function SenderCard({
   sender,

@@ -1,7 +1,7 @@
-import { OrderPane } from './OrderPane';
-import { OrderTasks } from './tasks/OrderTasks';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../../types/routes';
+import { OrderPane } from './OrderPane';
+import { OrderTasks } from './tasks/OrderTasks';
 
 export function StaffOrderScreen({ route }: ScreenProps<'StaffOrder'>): ReactNode {
   const { orderId } = route.params;

@@ -1,15 +1,15 @@
-import { Card } from '../../../components/ui/Card';
-import { CountdownPill } from './CountdownPill';
-import { ExpressPill } from './ExpressPill';
 import type { Order } from '@jabita/core/api/orders';
 import type { ReactNode } from 'react';
-import { Row } from '../../../components/ui/Row';
 import { StatusPill } from '../../../components/orders/StatusPill';
+import { Card } from '../../../components/ui/Card';
+import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import type { TextKey } from '../../../i18n/translate';
-import { countdownOf } from './countdown';
 import { useNow } from '../../../hooks/use-now';
+import type { TextKey } from '../../../i18n/translate';
 import { useWording } from '../../../i18n/wording';
+import { countdownOf } from './countdown';
+import { CountdownPill } from './CountdownPill';
+import { ExpressPill } from './ExpressPill';
 
 function keyMomentOf({ closedAt, expectedBy, payBy }: Order): [TextKey, string] {
   if (closedAt) return ['staffOrders.closedAt', closedAt];

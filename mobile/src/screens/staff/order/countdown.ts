@@ -1,6 +1,6 @@
-import { DAY, HOUR, MINUTE } from '@jabita/core/time';
 import type { Order } from '@jabita/core/api/orders';
 import { isClosed } from '@jabita/core/order-status';
+import { DAY, HOUR, MINUTE } from '@jabita/core/time';
 
 export interface Countdown {
   kind: 'left' | 'late' | 'expires';

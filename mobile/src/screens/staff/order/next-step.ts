@@ -1,6 +1,6 @@
+import { nextStep } from '@jabita/core/order-moves';
 import type { OrderStatus } from '@jabita/core/order-status';
 import type { TextKey } from '../../../i18n/translate';
-import { nextStep } from '@jabita/core/order-moves';
 
 export interface Step {
   to: OrderStatus;

@@ -1,13 +1,13 @@
-import { AwaitedAmount } from '../order/tasks/AwaitedAmount';
+import type { Order } from '@jabita/core/api/orders';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { Dialog } from '../../../components/ui/Dialog';
-import type { Order } from '@jabita/core/api/orders';
-import { OrderCaption } from '../order/tasks/OrderCaption';
-import { useState, type ReactNode } from 'react';
-import type { Step } from '../order/next-step';
-import { untouchable } from '../order/tasks/use-just-pressed';
-import { useTasks } from '../order/tasks/task';
 import { useWording } from '../../../i18n/wording';
+import type { Step } from '../order/next-step';
+import { AwaitedAmount } from '../order/tasks/AwaitedAmount';
+import { OrderCaption } from '../order/tasks/OrderCaption';
+import { useTasks } from '../order/tasks/task';
+import { untouchable } from '../order/tasks/use-just-pressed';
 
 interface Props {
   orders: Order[];

@@ -1,12 +1,12 @@
-import { Card } from '../../../components/ui/Card';
-import type { Filter } from './use-queue';
 import type { QueueCounts } from '@jabita/core/api/staff-orders';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/ui/Card';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
-import { space } from '../../../theme/tokens';
 import { useWording } from '../../../i18n/wording';
+import { space } from '../../../theme/tokens';
+import type { Filter } from './use-queue';
 
 const COUNTERS = ['paid', 'awaiting_transfer', 'overdue'] as const;
 

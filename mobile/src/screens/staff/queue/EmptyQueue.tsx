@@ -1,10 +1,10 @@
-import { Pending } from '../../../components/states/Pending';
-import type { Queue } from './use-queue';
 import type { ReactNode } from 'react';
-import { Signpost } from '../../../components/states/Signpost';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../../theme/tokens';
+import { Pending } from '../../../components/states/Pending';
+import { Signpost } from '../../../components/states/Signpost';
 import { useWording } from '../../../i18n/wording';
+import { space } from '../../../theme/tokens';
+import type { Queue } from './use-queue';
 
 export function EmptyQueue({ queue }: { queue: Queue }): ReactNode {
   const { t } = useWording();

@@ -1,16 +1,16 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
-import type { Queue } from './use-queue';
-import type { ReactNode } from 'react';
 import { Row } from '../../../components/ui/Row';
-import type { Selection } from './use-selection';
-import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/ui/Text';
-import { layout } from '../../../theme/layout';
-import { selectIsLive } from '../../../store/connection';
-import { space } from '../../../theme/tokens';
-import { useAppSelector } from '../../../store/store';
 import { useWording } from '../../../i18n/wording';
+import { selectIsLive } from '../../../store/connection';
+import { useAppSelector } from '../../../store/store';
+import { layout } from '../../../theme/layout';
+import { space } from '../../../theme/tokens';
+import type { Queue } from './use-queue';
+import type { Selection } from './use-selection';
 
 export function ListTools({ queue, selection }: { queue: Queue; selection: Selection }): ReactNode {
   const { t } = useWording();

@@ -1,14 +1,14 @@
+import { PROVINCE_IDS, PROVINCE_NAMES, type ProvinceId } from '@jabita/core/provinces';
+import { useState, type ReactNode } from 'react';
 import { Icon } from '../../../components/ui/Icon';
 import { OptionSheet } from '../../../components/ui/OptionSheet';
-import { PROVINCE_IDS, PROVINCE_NAMES, type ProvinceId } from '@jabita/core/provinces';
-import type { Queue } from './use-queue';
-import { useState, type ReactNode } from 'react';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
-import { layout } from '../../../theme/layout';
-import { radius, space } from '../../../theme/tokens';
-import { themedStyles } from '../../../theme/theme';
 import { useWording } from '../../../i18n/wording';
+import { layout } from '../../../theme/layout';
+import { themedStyles } from '../../../theme/theme';
+import { radius, space } from '../../../theme/tokens';
+import type { Queue } from './use-queue';
 
 const PROVINCES = PROVINCE_IDS.map((value) => ({ value, label: PROVINCE_NAMES[value] }));
 

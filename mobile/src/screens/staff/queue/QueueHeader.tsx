@@ -1,13 +1,13 @@
-import { AS_TIME_PASSES, type Queue } from './use-queue';
+import type { ReactNode } from 'react';
 import { Column } from '../../../components/ui/Column';
+import { SearchBox } from '../../../components/ui/SearchBox';
+import { useWording } from '../../../i18n/wording';
+import { useQueueCountsQuery } from '../../../store/staff-orders-api';
 import { Counters } from './Counters';
 import { ListTools } from './ListTools';
-import type { ReactNode } from 'react';
-import { SearchBox } from '../../../components/ui/SearchBox';
-import type { Selection } from './use-selection';
 import { StatusChips } from './StatusChips';
-import { useQueueCountsQuery } from '../../../store/staff-orders-api';
-import { useWording } from '../../../i18n/wording';
+import { AS_TIME_PASSES, type Queue } from './use-queue';
+import type { Selection } from './use-selection';
 
 export function QueueHeader({
   queue,

@@ -1,13 +1,13 @@
 import type { Order } from '@jabita/core/api/orders';
-import { ProvinceFilter } from './ProvinceFilter';
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/ui/Screen';
+import { TopBar } from '../../../components/ui/TopBar';
+import { useWording } from '../../../i18n/wording';
+import { ProvinceFilter } from './ProvinceFilter';
 import { SelectionBar } from './SelectionBar';
 import { TicketList } from './TicketList';
-import { TopBar } from '../../../components/ui/TopBar';
 import { useQueue } from './use-queue';
 import { useSelection } from './use-selection';
-import { useWording } from '../../../i18n/wording';
 
 interface Props {
   openId: string | undefined;

@@ -1,13 +1,13 @@
-import { ListBesideDetail } from '../../../components/staff/ListBesideDetail';
 import type { Order } from '@jabita/core/api/orders';
+import { useCallback, type ReactNode } from 'react';
+import { ListBesideDetail } from '../../../components/staff/ListBesideDetail';
+import { useHasRoomBeside } from '../../../components/staff/use-has-room-beside';
+import { Signpost } from '../../../components/states/Signpost';
+import { useWording } from '../../../i18n/wording';
+import type { ScreenProps } from '../../../types/routes';
 import { OrderPane } from '../order/OrderPane';
 import { OrderTasks } from '../order/tasks/OrderTasks';
 import { QueuePane } from './QueuePane';
-import { useCallback, type ReactNode } from 'react';
-import type { ScreenProps } from '../../../types/routes';
-import { Signpost } from '../../../components/states/Signpost';
-import { useHasRoomBeside } from '../../../components/staff/use-has-room-beside';
-import { useWording } from '../../../i18n/wording';
 
 export function QueueScreen({ route, navigation }: ScreenProps<'Queue'>): ReactNode {
   const { t } = useWording();

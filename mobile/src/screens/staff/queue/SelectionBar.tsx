@@ -1,19 +1,19 @@
-import { BatchStepButton } from './BatchStepButton';
+import type { Order } from '@jabita/core/api/orders';
+import { isUnderWay } from '@jabita/core/order-status';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
-import type { Order } from '@jabita/core/api/orders';
-import { useState, type ReactNode } from 'react';
 import { Row } from '../../../components/ui/Row';
-import type { Selection } from './use-selection';
-import { stepFrom, type Step } from '../order/next-step';
 import { Text } from '../../../components/ui/Text';
-import { batchSummary } from './batch-summary';
-import { isRefusal } from '../../../services/http';
-import { isUnderWay } from '@jabita/core/order-status';
-import { useChangeStatusesMutation } from '../../../store/staff-orders-api';
-import { usePrint } from '../order/paper/use-print';
 import { useToast } from '../../../hooks/use-toast';
 import { useWording } from '../../../i18n/wording';
+import { isRefusal } from '../../../services/http';
+import { useChangeStatusesMutation } from '../../../store/staff-orders-api';
+import { stepFrom, type Step } from '../order/next-step';
+import { usePrint } from '../order/paper/use-print';
+import { batchSummary } from './batch-summary';
+import { BatchStepButton } from './BatchStepButton';
+import type { Selection } from './use-selection';
 
 function sharedStep([first, ...others]: Order[]): Step | undefined {
   return first && others.every(({ status }) => status === first.status)

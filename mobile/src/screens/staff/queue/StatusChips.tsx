@@ -1,10 +1,10 @@
 import { CLOSED_STATUSES, UNDER_WAY_STATUSES } from '@jabita/core/order-status';
+import type { ReactNode } from 'react';
 import { Chip } from '../../../components/ui/Chip';
 import { ChipStrip } from '../../../components/ui/ChipStrip';
-import type { Filter } from './use-queue';
-import type { ReactNode } from 'react';
 import { useChipInView } from '../../../components/ui/use-chip-in-view';
 import { useWording } from '../../../i18n/wording';
+import type { Filter } from './use-queue';
 
 const FILTERS: Filter[] = [
   'open',

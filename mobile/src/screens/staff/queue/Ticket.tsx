@@ -1,24 +1,24 @@
-import { Card } from '../../../components/ui/Card';
-import { CountdownPill } from '../order/CountdownPill';
-import { ExpressPill } from '../order/ExpressPill';
-import { Icon } from '../../../components/ui/Icon';
-import { NextStepButton } from '../order/NextStepButton';
 import type { Order } from '@jabita/core/api/orders';
 import { PROVINCE_NAMES } from '@jabita/core/provinces';
 import { memo, type ReactNode } from 'react';
-import { Row } from '../../../components/ui/Row';
+import { View } from 'react-native';
 import { STATUS_LOOK } from '../../../components/orders/status-look';
 import { StatusPill } from '../../../components/orders/StatusPill';
-import { TONES } from '../../../theme/colors';
+import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { Row } from '../../../components/ui/Row';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
-import { TicketLines } from './TicketLines';
-import { View } from 'react-native';
-import { countdownOf } from '../order/countdown';
-import { space } from '../../../theme/tokens';
-import { stepFrom } from '../order/next-step';
-import { themedStyles, useColors } from '../../../theme/theme';
 import { useWording } from '../../../i18n/wording';
+import { TONES } from '../../../theme/colors';
+import { themedStyles, useColors } from '../../../theme/theme';
+import { space } from '../../../theme/tokens';
+import { countdownOf } from '../order/countdown';
+import { CountdownPill } from '../order/CountdownPill';
+import { ExpressPill } from '../order/ExpressPill';
+import { stepFrom } from '../order/next-step';
+import { NextStepButton } from '../order/NextStepButton';
+import { TicketLines } from './TicketLines';
 
 interface Props {
   order: Order;

@@ -1,9 +1,9 @@
-import { Column } from '../../../components/ui/Column';
 import type { Order } from '@jabita/core/api/orders';
 import type { ReactNode } from 'react';
+import { Column } from '../../../components/ui/Column';
 import { Text } from '../../../components/ui/Text';
-import { linesToCarry } from '../order/paper/pick-list';
 import { useWording } from '../../../i18n/wording';
+import { linesToCarry } from '../order/paper/pick-list';
 
 const LINES_SHOWN = 4;
 

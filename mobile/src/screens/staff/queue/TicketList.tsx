@@ -1,21 +1,21 @@
-import { Button } from '../../../components/ui/Button';
-import { EmptyQueue } from './EmptyQueue';
+import type { Order } from '@jabita/core/api/orders';
+import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { LastUpdated } from '../../../components/states/LastUpdated';
-import type { Order } from '@jabita/core/api/orders';
 import { PullToRefresh } from '../../../components/states/PullToRefresh';
-import type { Queue } from './use-queue';
-import { QueueHeader } from './QueueHeader';
-import type { ReactNode } from 'react';
-import type { Selection } from './use-selection';
-import { Ticket } from './Ticket';
-import { space } from '../../../theme/tokens';
-import { pageContent } from '../../../theme/layout';
-import { selectIsOnline } from '../../../store/connection';
-import { useAppSelector } from '../../../store/store';
+import { Button } from '../../../components/ui/Button';
 import { useNow } from '../../../hooks/use-now';
 import { useOnReturn } from '../../../hooks/use-on-return';
 import { useWording } from '../../../i18n/wording';
+import { selectIsOnline } from '../../../store/connection';
+import { useAppSelector } from '../../../store/store';
+import { pageContent } from '../../../theme/layout';
+import { space } from '../../../theme/tokens';
+import { EmptyQueue } from './EmptyQueue';
+import { QueueHeader } from './QueueHeader';
+import { Ticket } from './Ticket';
+import type { Queue } from './use-queue';
+import type { Selection } from './use-selection';
 
 interface Props {
   queue: Queue;

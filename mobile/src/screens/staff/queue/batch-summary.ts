@@ -1,7 +1,7 @@
-import type { Failure } from '../../../types/failure';
 import type { Order } from '@jabita/core/api/orders';
 import type { OrderStatus } from '@jabita/core/order-status';
 import type { Wording } from '../../../i18n/wording';
+import type { Failure } from '../../../types/failure';
 
 /** How many moved, then each reason with the orders that it held back. */
 export function batchSummary(

@@ -1,18 +1,18 @@
-import { MINUTE } from '@jabita/core/time';
 import type { Order } from '@jabita/core/api/orders';
-import type { ProvinceId } from '@jabita/core/provinces';
-import type { Query } from '../../../components/states/query';
 import type { QueueFilter } from '@jabita/core/api/staff-orders';
+import type { ProvinceId } from '@jabita/core/provinces';
+import { MINUTE } from '@jabita/core/time';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useMemo, useState } from 'react';
+import type { Query } from '../../../components/states/query';
+import { useDebounced } from '../../../hooks/use-debounced';
 import { chose } from '../../../store/choices';
 import { ordersIn } from '../../../store/staff-orders';
-import { useAppDispatch, useAppSelector } from '../../../store/store';
-import { useDebounced } from '../../../hooks/use-debounced';
-import { useMemo, useState } from 'react';
 import {
   useOrderSearchInfiniteQuery,
   useQueueInfiniteQuery,
 } from '../../../store/staff-orders-api';
-import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useAppDispatch, useAppSelector } from '../../../store/store';
 
 const TYPING_PAUSE_MS = 250;
 

@@ -1,13 +1,13 @@
+import type { Order } from '@jabita/core/api/orders';
 import type { Address } from '@jabita/core/api/recipients';
 import { CUBA_ZONE, formatDayAndTime, type Moment } from '@jabita/core/dates';
 import { html, type Html } from '@jabita/core/html';
-import type { Order } from '@jabita/core/api/orders';
-import { PAPER_STYLE } from './paper-style';
-import { PROVINCE_NAMES } from '@jabita/core/provinces';
-import { linesToCarry, pickListOf, type PickLine } from './pick-list';
-import type { Wording } from '../../../../i18n/wording';
-import { formatCubanPhone } from '@jabita/core/phone';
 import { sumOf } from '@jabita/core/money';
+import { formatCubanPhone } from '@jabita/core/phone';
+import { PROVINCE_NAMES } from '@jabita/core/provinces';
+import type { Wording } from '../../../../i18n/wording';
+import { PAPER_STYLE } from './paper-style';
+import { linesToCarry, pickListOf, type PickLine } from './pick-list';
 
 function inCuba(moment: Moment, { t, language }: Wording): string {
   // Never "today": paper is read on other days.

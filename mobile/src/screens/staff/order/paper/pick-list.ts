@@ -1,5 +1,5 @@
-import { nameIn, type Language } from '@jabita/core/preferences';
 import type { Order, OrderItem } from '@jabita/core/api/orders';
+import { nameIn, type Language } from '@jabita/core/preferences';
 
 export type PickLine = Pick<OrderItem, 'nameEs' | 'nameEn' | 'unit' | 'keepCold' | 'qty'>;
 

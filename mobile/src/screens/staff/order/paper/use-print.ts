@@ -1,8 +1,8 @@
 import type { Order } from '@jabita/core/api/orders';
-import { courierPaper } from './courier-paper';
-import { print } from '../../../../services/print';
 import { useToast } from '../../../../hooks/use-toast';
 import { useWording } from '../../../../i18n/wording';
+import { print } from '../../../../services/print';
+import { courierPaper } from './courier-paper';
 
 export function usePrint(): (orders: Order[]) => void {
   const wording = useWording();

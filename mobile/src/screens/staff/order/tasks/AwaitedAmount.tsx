@@ -1,8 +1,8 @@
 import type { Order } from '@jabita/core/api/orders';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Row } from '../../../../components/ui/Row';
 import { Text } from '../../../../components/ui/Text';
-import { View } from 'react-native';
 import { useWording } from '../../../../i18n/wording';
 
 /** What to look for at the bank. */

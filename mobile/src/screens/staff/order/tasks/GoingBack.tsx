@@ -1,11 +1,11 @@
+import type { Order } from '@jabita/core/api/orders';
+import type { Settlement } from '@jabita/core/settlement';
+import type { ReactNode } from 'react';
 import { AmountRow } from '../../../../components/ui/AmountRow';
 import { Column } from '../../../../components/ui/Column';
-import type { Order } from '@jabita/core/api/orders';
-import type { ReactNode } from 'react';
-import type { Settlement } from '@jabita/core/settlement';
-import { radius, space } from '../../../../theme/tokens';
-import { themedStyles } from '../../../../theme/theme';
 import { useWording } from '../../../../i18n/wording';
+import { themedStyles } from '../../../../theme/theme';
+import { radius, space } from '../../../../theme/tokens';
 
 /** What the sender would get back, beyond what the order has given back already. */
 export function GoingBack({

@@ -1,11 +1,11 @@
 import type { OrderItem } from '@jabita/core/api/orders';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Row } from '../../../../components/ui/Row';
 import { Stepper } from '../../../../components/ui/Stepper';
 import { Text } from '../../../../components/ui/Text';
-import { View } from 'react-native';
-import { layout } from '../../../../theme/layout';
 import { useWording } from '../../../../i18n/wording';
+import { layout } from '../../../../theme/layout';
 
 interface Props {
   item: OrderItem;

@@ -1,18 +1,18 @@
-import { Button } from '../../../../components/ui/Button';
+import type { OrderItem } from '@jabita/core/api/orders';
+import { isAllMissing, settleMissing } from '@jabita/core/settlement';
+import { useState, type ReactNode } from 'react';
 import { FailureNotice } from '../../../../components/forms/FailureNotice';
+import { Button } from '../../../../components/ui/Button';
+import { Notice } from '../../../../components/ui/Notice';
+import { Sheet } from '../../../../components/ui/Sheet';
+import { useToast } from '../../../../hooks/use-toast';
+import { useWording } from '../../../../i18n/wording';
+import { useMarkMissingMutation } from '../../../../store/staff-orders-api';
 import { GoingBack } from './GoingBack';
 import { MissingLine } from './MissingLine';
 import { NoteField } from './NoteField';
-import { Notice } from '../../../../components/ui/Notice';
 import { OrderCaption } from './OrderCaption';
-import type { OrderItem } from '@jabita/core/api/orders';
-import { useState, type ReactNode } from 'react';
-import { Sheet } from '../../../../components/ui/Sheet';
 import type { TaskProps } from './task';
-import { isAllMissing, settleMissing } from '@jabita/core/settlement';
-import { useMarkMissingMutation } from '../../../../store/staff-orders-api';
-import { useToast } from '../../../../hooks/use-toast';
-import { useWording } from '../../../../i18n/wording';
 
 export function MissingSheet({ order, sheet, draft, onDraft, onDone }: TaskProps): ReactNode {
   const { t, money } = useWording();

@@ -1,8 +1,8 @@
-import { Field } from '../../../../components/ui/Field';
 import { LIMITS } from '@jabita/core/limits';
 import type { ReactNode } from 'react';
-import type { TaskProps } from './task';
+import { Field } from '../../../../components/ui/Field';
 import { useWording } from '../../../../i18n/wording';
+import type { TaskProps } from './task';
 
 interface Props extends Pick<TaskProps, 'draft' | 'onDraft'> {
   label?: string;

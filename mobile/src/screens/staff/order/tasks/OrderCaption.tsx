@@ -1,6 +1,6 @@
-import { Column } from '../../../../components/ui/Column';
 import type { Order } from '@jabita/core/api/orders';
 import type { ReactNode } from 'react';
+import { Column } from '../../../../components/ui/Column';
 import { Text } from '../../../../components/ui/Text';
 
 /** Says which order a sheet is about. */

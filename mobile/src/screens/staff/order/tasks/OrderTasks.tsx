@@ -1,17 +1,17 @@
-import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
-import { DiscardGuard } from '../../../../components/forms/DiscardGuard';
-import { TasksContext, type Draft, type TaskKind, type TaskProps } from './task';
-import { Keyboard } from 'react-native';
-import { MissingSheet } from './MissingSheet';
 import type { Order } from '@jabita/core/api/orders';
+import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { DiscardGuard } from '../../../../components/forms/DiscardGuard';
+import { useWording } from '../../../../i18n/wording';
+import { selectKnownOrder } from '../../../../store/staff-orders';
+import { useAppSelector } from '../../../../store/store';
+import { MissingSheet } from './MissingSheet';
 import { ProofSheet } from './ProofSheet';
 import { ReasonSheet } from './ReasonSheet';
 import { StraySheet } from './StraySheet';
+import { TasksContext, type Draft, type TaskKind, type TaskProps } from './task';
 import { TransferDialog } from './TransferDialog';
-import { selectKnownOrder } from '../../../../store/staff-orders';
-import { useAppSelector } from '../../../../store/store';
 import { useJustPressed } from './use-just-pressed';
-import { useWording } from '../../../../i18n/wording';
 
 const SHEETS: Record<TaskKind, ComponentType<TaskProps>> = {
   transfer: TransferDialog,

@@ -1,15 +1,15 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/ui/Button';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { Notice } from '../../../../components/ui/Notice';
-import { pickPhoto, type PhotoSource } from '../../../../services/pick-photo';
-import type { PickedFile } from '../../../../types/picked-file';
-import { useState, type ReactNode } from 'react';
 import { Row } from '../../../../components/ui/Row';
-import { StyleSheet, View } from 'react-native';
-import { radius, space } from '../../../../theme/tokens';
-import { themedStyles } from '../../../../theme/theme';
 import { useWording } from '../../../../i18n/wording';
-import { Image } from 'expo-image';
+import { pickPhoto, type PhotoSource } from '../../../../services/pick-photo';
+import { themedStyles } from '../../../../theme/theme';
+import { radius, space } from '../../../../theme/tokens';
+import type { PickedFile } from '../../../../types/picked-file';
 
 const SOURCES = [
   { source: 'camera', icon: 'camera-outline' },

@@ -1,17 +1,17 @@
-import { Button } from '../../../../components/ui/Button';
-import { FailureNotice } from '../../../../components/forms/FailureNotice';
-import { NoteField } from './NoteField';
-import { Notice } from '../../../../components/ui/Notice';
-import { OrderCaption } from './OrderCaption';
-import { PhotoField } from './PhotoField';
 import { useState, type ReactNode } from 'react';
+import { FailureNotice } from '../../../../components/forms/FailureNotice';
+import { Button } from '../../../../components/ui/Button';
+import { Notice } from '../../../../components/ui/Notice';
 import { Sheet } from '../../../../components/ui/Sheet';
-import { useTasks, type TaskProps } from './task';
-import { untouchable } from './use-just-pressed';
-import { useAddNoteMutation } from '../../../../store/staff-orders-api';
-import { useMove } from './use-move';
 import { useToast } from '../../../../hooks/use-toast';
 import { useWording } from '../../../../i18n/wording';
+import { useAddNoteMutation } from '../../../../store/staff-orders-api';
+import { NoteField } from './NoteField';
+import { OrderCaption } from './OrderCaption';
+import { PhotoField } from './PhotoField';
+import { useTasks, type TaskProps } from './task';
+import { untouchable } from './use-just-pressed';
+import { useMove } from './use-move';
 
 /** A note, a photo or both: alone, or as the order is marked delivered. */
 export function ProofSheet({

@@ -1,16 +1,16 @@
-import { Button } from '../../../../components/ui/Button';
-import { FailureNotice } from '../../../../components/forms/FailureNotice';
-import { GoingBack } from './GoingBack';
-import { NoteField } from './NoteField';
-import { OrderCaption } from './OrderCaption';
-import { useState, type ReactNode } from 'react';
-import { Sheet } from '../../../../components/ui/Sheet';
-import type { TaskProps } from './task';
 import { findMove } from '@jabita/core/order-moves';
 import { isUnpaid } from '@jabita/core/order-status';
 import { settleCancellation } from '@jabita/core/settlement';
-import { useMove } from './use-move';
+import { useState, type ReactNode } from 'react';
+import { FailureNotice } from '../../../../components/forms/FailureNotice';
+import { Button } from '../../../../components/ui/Button';
+import { Sheet } from '../../../../components/ui/Sheet';
 import { useWording } from '../../../../i18n/wording';
+import { GoingBack } from './GoingBack';
+import { NoteField } from './NoteField';
+import { OrderCaption } from './OrderCaption';
+import type { TaskProps } from './task';
+import { useMove } from './use-move';
 
 /** The two moves that the sender is owed a reason for: a failed attempt, and a cancellation. */
 export function ReasonSheet({

@@ -1,20 +1,20 @@
-import { Button } from '../../../../components/ui/Button';
 import { CURRENCIES, type Currency } from '@jabita/core/money';
-import { ChoiceTiles } from '../../../../components/ui/ChoiceTiles';
-import { FailureNotice } from '../../../../components/forms/FailureNotice';
-import { Field } from '../../../../components/ui/Field';
-import { OrderCaption } from './OrderCaption';
-import { useState, type ReactNode } from 'react';
-import { Sheet } from '../../../../components/ui/Sheet';
-import type { TaskProps } from './task';
-import type { TextKey } from '../../../../i18n/translate';
-import { asFailure } from '../../../../store/api';
 import { currencyNamedIn, parseAmount } from '@jabita/core/typed-amount';
-import { isRefusal } from '../../../../services/http';
-import { useRecordStrayTransferMutation } from '../../../../store/staff-orders-api';
-import { useToast } from '../../../../hooks/use-toast';
-import { useWording } from '../../../../i18n/wording';
 import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { FailureNotice } from '../../../../components/forms/FailureNotice';
+import { Button } from '../../../../components/ui/Button';
+import { ChoiceTiles } from '../../../../components/ui/ChoiceTiles';
+import { Field } from '../../../../components/ui/Field';
+import { Sheet } from '../../../../components/ui/Sheet';
+import { useToast } from '../../../../hooks/use-toast';
+import type { TextKey } from '../../../../i18n/translate';
+import { useWording } from '../../../../i18n/wording';
+import { isRefusal } from '../../../../services/http';
+import { asFailure } from '../../../../store/api';
+import { useRecordStrayTransferMutation } from '../../../../store/staff-orders-api';
+import { OrderCaption } from './OrderCaption';
+import type { TaskProps } from './task';
 
 function readAmount(typed: string, currency: Currency): { cents: number } | { problem: TextKey } {
   const amount = parseAmount(typed);

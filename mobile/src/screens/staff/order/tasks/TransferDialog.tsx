@@ -1,11 +1,11 @@
-import { AwaitedAmount } from './AwaitedAmount';
-import { Dialog } from '../../../../components/ui/Dialog';
-import { FailureNotice } from '../../../../components/forms/FailureNotice';
 import type { ReactNode } from 'react';
+import { FailureNotice } from '../../../../components/forms/FailureNotice';
+import { Dialog } from '../../../../components/ui/Dialog';
+import { useWording } from '../../../../i18n/wording';
+import { AwaitedAmount } from './AwaitedAmount';
 import { useTasks, type TaskProps } from './task';
 import { untouchable } from './use-just-pressed';
 import { useMove } from './use-move';
-import { useWording } from '../../../../i18n/wording';
 
 export function TransferDialog({ order, from, sheet, onDone }: TaskProps): ReactNode {
   const { t } = useWording();

@@ -1,8 +1,8 @@
 import type { Order } from '@jabita/core/api/orders';
 import type { OrderStatus } from '@jabita/core/order-status';
-import type { PickedFile } from '../../../../types/picked-file';
-import type { SheetProps } from '../../../../components/ui/Sheet';
 import { createContext, use } from 'react';
+import type { SheetProps } from '../../../../components/ui/Sheet';
+import type { PickedFile } from '../../../../types/picked-file';
 
 export type TaskKind =
   'transfer' | 'deliver' | 'note' | 'failedAttempt' | 'cancel' | 'missing' | 'stray';

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDebounced } from '../../../../hooks/use-debounced';
 
 export const DOUBLE_TAP_MS = 600;
