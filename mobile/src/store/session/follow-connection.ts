@@ -5,6 +5,7 @@ import type { Http } from '../../services/http';
 import { onNetworkHint } from '../../services/network-hints';
 import { selectIsLive, selectIsOnline } from '../connection';
 import type { Store } from '../store';
+import { paced } from './paced';
 import { watch } from './watch';
 
 const PROBE_EVERY_MS = 3 * SECOND;
@@ -23,7 +24,9 @@ export function followConnection(
   const stop = setupListeners(
     store.dispatch,
     (dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
-      watch(store, selectIsOnline, (isOnline) => dispatch(isOnline ? onOnline() : onOffline()));
+      // One route that fails while the others answer would otherwise refetch without pause.
+      const refetch = paced(() => dispatch(onOnline()), PROBE_EVERY_MS);
+      watch(store, selectIsOnline, (isOnline) => (isOnline ? refetch() : dispatch(onOffline())));
       const stopHints = onNetworkHint(apiUrl, probe);
       const visibility = AppState.addEventListener('change', (state) =>
         dispatch(state === 'active' ? onFocus() : onFocusLost()),

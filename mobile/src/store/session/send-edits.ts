@@ -50,6 +50,7 @@ export function keepSendingEdits(store: Store, http: Http, signal: AbortSignal):
     (state) => state.edits,
     () => void sendAll(),
   );
-  watch(store, selectIsOnline, retryAll);
+  // What failed waits for the timer: a failure and the probe after it also count as coming back.
+  watch(store, selectIsOnline, () => void sendAll());
   retryAll();
 }
