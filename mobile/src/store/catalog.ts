@@ -1,5 +1,6 @@
 import type { Product, Province } from '@jabita/core/api/catalog';
 import { limitIn } from '@jabita/core/cart';
+import type { Recipient } from '@jabita/core/api/recipients';
 import { CAPITAL, PROVINCE_NAMES, type ProvinceId } from '@jabita/core/provinces';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectCatalog } from './catalog-api';
@@ -8,6 +9,10 @@ import type { State } from './store';
 
 const selectRecipientsEntry = recipientsApi.endpoints.recipients.select();
 
+export function selectRecipients(state: State): Recipient[] | undefined {
+  return selectRecipientsEntry(state).data;
+}
+
 export const selectProductsById = createSelector(
   [(state: State) => selectCatalog(state)?.products],
   (products) => products && new Map(products.map((product) => [product.id, product])),
@@ -15,7 +20,7 @@ export const selectProductsById = createSelector(
 
 /** The province being shopped for. */
 export function selectProvinceId(state: State): ProvinceId {
-  const usual = selectRecipientsEntry(state).data?.find((recipient) => recipient.isDefault);
+  const usual = selectRecipients(state)?.find((recipient) => recipient.isDefault);
   return state.choices.provinceId ?? usual?.provinceId ?? CAPITAL;
 }
 
