@@ -106,3 +106,14 @@ test('money recorded as owed back cannot also pay the order', async () => {
   expect(await send(line())).toMatchObject([{ verdict: 'not_awaiting', handled: 'recorded_owed' }]);
   expect(await confirm(deposit)).toMatchObject(refusal(422, 'idempotency_mismatch'));
 });
+
+test('a line that names no order is owed back on one order only', async () => {
+  const { shop, staff, line, send, recordOwed } = await awaitTransfer();
+  const other = await (await shop.sender()).placeOrder();
+  const [deposit] = await send(line('9.00', 'comida'));
+  succeeded(await recordOwed(deposit));
+
+  expect(await staff.recordStray(other, 900, deposit.key)).toMatchObject(
+    refusal(422, 'idempotency_mismatch'),
+  );
+});
