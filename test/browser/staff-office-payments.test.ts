@@ -38,9 +38,9 @@ test('a transfer is confirmed, and a refund marked sent, only after a question',
 
   await expect(due).toContainText(/45,00\s€.*Vence .*hora de Cuba/);
   await expectAccessible(page);
-  await button(due, 'Confirmar transferencia').click();
+  await button(due, /^Confirmar/).click();
   expect((await sender.reload(order)).status).toBe('awaiting_transfer');
-  await button(page, 'Sí, confirmar').click();
+  await button(page, 'Sí, el dinero llegó').click();
   await expect(due).toBeHidden();
 
   await shop.staff.move(order, 'paid', 'cancelled', 'No hay combustible');

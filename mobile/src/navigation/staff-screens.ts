@@ -1,50 +1,54 @@
-import { lazyScreen } from './lazy-screen';
+import type { ComponentType } from 'react';
+import type * as AllScreens from '../screens/staff/all-screens';
+import { lazyScreen, type LazyScreen } from './lazy-screen';
 import type { ScreenMap } from './screen-map';
 import { ACCOUNT_TAB, SETTINGS } from './shared-screens';
+
+function staffScreen<Props extends object>(
+  pick: (all: typeof AllScreens) => ComponentType<Props>,
+): LazyScreen<Props> {
+  return lazyScreen(async () => ({ default: pick(await import('../screens/staff/all-screens')) }));
+}
 
 export const STAFF_SCREENS: ScreenMap = {
   tabs: {
     Queue: {
       path: '',
       icons: ['file-tray-full-outline', 'file-tray-full'],
-      screen: lazyScreen(async () => ({
-        default: (await import('../screens/staff/queue/order-screens')).QueueScreen,
-      })),
+      screen: staffScreen((all) => all.QueueScreen),
     },
     Payments: {
       path: 'staff/payments',
       icons: ['cash-outline', 'cash'],
-      screen: lazyScreen(() => import('../screens/staff/payments/PaymentsScreen')),
+      screen: staffScreen((all) => all.PaymentsScreen),
     },
     Catalog: {
       path: 'staff/catalog',
       icons: ['pricetags-outline', 'pricetags'],
-      screen: lazyScreen(() => import('../screens/staff/catalog/CatalogScreen')),
+      screen: staffScreen((all) => all.CatalogScreen),
     },
     Account: ACCOUNT_TAB,
   },
   pushed: {
     StaffOrder: {
       path: 'staff/orders/:orderId',
-      screen: lazyScreen(async () => ({
-        default: (await import('../screens/staff/queue/order-screens')).StaffOrderScreen,
-      })),
+      screen: staffScreen((all) => all.StaffOrderScreen),
     },
     Statement: {
       path: 'staff/statement',
-      screen: lazyScreen(() => import('../screens/staff/statement/StatementScreen')),
+      screen: staffScreen((all) => all.StatementScreen),
     },
     ProductEditor: {
       path: 'staff/product/:productId?',
-      screen: lazyScreen(() => import('../screens/staff/product/ProductEditorScreen')),
+      screen: staffScreen((all) => all.ProductEditorScreen),
     },
     CatalogImport: {
       path: 'staff/catalog/import',
-      screen: lazyScreen(() => import('../screens/staff/catalog-import/CatalogImportScreen')),
+      screen: staffScreen((all) => all.CatalogImportScreen),
     },
     Provinces: {
       path: 'staff/provinces',
-      screen: lazyScreen(() => import('../screens/staff/provinces/ProvincesScreen')),
+      screen: staffScreen((all) => all.ProvincesScreen),
     },
     Settings: SETTINGS,
   },

@@ -19,7 +19,9 @@ export function ListBesideDetail({ list, detail, holdsDetail }: Props): ReactNod
   const hasRoom = useHasRoomBeside();
   return (
     <View style={styles.panes}>
-      {(hasRoom || !holdsDetail) && <View style={hasRoom ? styles.list : layout.fill}>{list}</View>}
+      <View style={hasRoom ? styles.list : [layout.fill, holdsDetail && styles.hidden]}>
+        {list}
+      </View>
       {(hasRoom || holdsDetail) && <View style={layout.fill}>{detail}</View>}
     </View>
   );
@@ -27,5 +29,6 @@ export function ListBesideDetail({ list, detail, holdsDetail }: Props): ReactNod
 
 const useStyles = themedStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  hidden: { display: 'none' },
   list: { width: size.pane, borderRightWidth: 1, borderRightColor: colors.border },
 }));

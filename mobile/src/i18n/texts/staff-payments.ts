@@ -4,7 +4,9 @@ import { bilingual } from '../bilingual';
 export const staffPayments = bilingual(
   {
     upload: 'Subir extracto del banco',
-    uploadDetail: 'Confirma muchas transferencias de una vez',
+    uploadDetail: 'Confirma muchas de una vez',
+    recipient: 'Para %{name}',
+    sender: 'Lo envía %{name}',
     openOrder: 'Ver el pedido %{number}',
     transfers: {
       tab: 'Transferencias',
@@ -12,9 +14,6 @@ export const staffPayments = bilingual(
       noneDetail: 'Cuando alguien elija pagar por transferencia o Zelle, la verás aquí.',
       deadline: 'Vence %{when}, hora de Cuba',
       confirm: 'Confirmar transferencia',
-      question: '¿Llegaron %{amount}?',
-      caution: 'Busca en el banco la referencia %{number}. El pedido pasará a pagado.',
-      yes: 'Sí, confirmar',
       done: '%{number} ya está pagado',
     },
     refunds: {
@@ -64,6 +63,7 @@ export const staffPayments = bilingual(
         too_much: 'El pedido es de %{total}: sobran %{gap}.',
         late: 'Llegó tarde: el pedido ya está cancelado.',
         doubled: 'Parece repetida: otro pago ya cubre este pedido.',
+        extra: 'El pedido, de %{total}, ya está pagado. Mira que esto no sea parte de ese pago.',
         other_method: 'Este pedido se paga por la pasarela, no por transferencia.',
       },
       findOrder: 'Buscar su pedido',
@@ -75,6 +75,8 @@ export const staffPayments = bilingual(
       moreOrders: 'Ver más pedidos',
       pickAnother: 'Elegir otro pedido',
       fits: '%{number} espera justo %{amount}. Si el dinero es suyo, pasará a pagado.',
+      alreadyPaid:
+        'Ya está pagado. Si se confirmó con este mismo dinero, no hay nada que devolver.',
       owe: 'Anotar para devolver',
       oweQuestion: '¿Devolver %{amount}?',
       oweCaution:
@@ -84,8 +86,10 @@ export const staffPayments = bilingual(
     },
   },
   {
-    upload: 'Upload a bank statement',
-    uploadDetail: 'Confirm many transfers at once',
+    upload: 'Upload a statement',
+    uploadDetail: 'Confirm many at once',
+    recipient: 'For %{name}',
+    sender: 'Sent by %{name}',
     openOrder: 'Open order %{number}',
     transfers: {
       tab: 'Transfers',
@@ -93,9 +97,6 @@ export const staffPayments = bilingual(
       noneDetail: 'When someone chooses bank transfer or Zelle, you will see it here.',
       deadline: 'Expires %{when}, Cuba time',
       confirm: 'Confirm transfer',
-      question: 'Did %{amount} arrive?',
-      caution: 'Look for the reference %{number} at the bank. The order will turn paid.',
-      yes: 'Yes, confirm',
       done: '%{number} is now paid',
     },
     refunds: {
@@ -135,12 +136,13 @@ export const staffPayments = bilingual(
       finding: {
         paid_order: 'Already paid an order',
         recorded_owed: 'Already recorded as owed back',
-        unknown: "It carries no order's number.",
+        unknown: 'It names none of our orders.',
         other_currency: "The order is for %{total}, in another currency. Is the account's right?",
         too_little: 'The order is for %{total}: this is %{gap} short.',
         too_much: 'The order is for %{total}: this is %{gap} over.',
         late: 'It came late: the order is already cancelled.',
         doubled: 'It looks doubled: another payment already covers this order.',
+        extra: 'The order, for %{total}, is already paid. Check that this was not part of that.',
         other_method: 'This order is paid through the gateway, not by transfer.',
       },
       findOrder: 'Find its order',
@@ -152,6 +154,7 @@ export const staffPayments = bilingual(
       moreOrders: 'Show more orders',
       pickAnother: 'Choose another order',
       fits: '%{number} awaits exactly %{amount}. If this is its money, it will turn paid.',
+      alreadyPaid: 'It is already paid. If it was confirmed with this very money, nothing is owed.',
       owe: 'Record as owed back',
       oweQuestion: 'Owe back %{amount}?',
       oweCaution:

@@ -16,9 +16,7 @@ import type { PickedFile } from '../../../types/picked-file';
 import type { ScreenProps } from '../../../types/routes';
 import { PreviewList } from './PreviewList';
 
-export default function CatalogImportScreen({
-  navigation,
-}: ScreenProps<'CatalogImport'>): ReactNode {
+export function CatalogImportScreen({ navigation }: ScreenProps<'CatalogImport'>): ReactNode {
   const { t } = useWording();
   const { say } = useToast();
   const [file, setFile] = useState<PickedFile>();

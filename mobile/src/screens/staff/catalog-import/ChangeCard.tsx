@@ -1,7 +1,7 @@
 import type { Category } from '@jabita/core/api/catalog';
 import type { ImportedProduct } from '@jabita/core/api/staff-catalog';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Column';
 import { Pill } from '../../../components/ui/Pill';
@@ -34,9 +34,9 @@ export const ChangeCard = memo(function ChangeCard({ change, categories }: Props
         </View>
         {isNew && <Pill tone="success" label={t('staffCatalog.importing.isNew')} />}
       </Row>
-      <Column gap="xs">
+      <Column>
         {change.fields.map(({ column, from, to }) => (
-          <Row key={column} spread wrap style={styles.field}>
+          <Row key={column} spread wrap gap="xs">
             <Text variant="small" color="textSoft">
               {columnLabel(wording, column)}
             </Text>
@@ -50,5 +50,3 @@ export const ChangeCard = memo(function ChangeCard({ change, categories }: Props
     </Card>
   );
 });
-
-const styles = StyleSheet.create({ field: { rowGap: 0 } });

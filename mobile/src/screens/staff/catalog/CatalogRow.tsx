@@ -34,7 +34,7 @@ export const CatalogRow = memo(function CatalogRow({ product, isOpen, onEdit }: 
         <Text variant="small" color="textSoft" numberOfLines={1}>
           {product.unit} · {product.sku}
         </Text>
-        <Row spread wrap style={styles.terms}>
+        <Row spread wrap gap="xs">
           <Text variant="label" color="link">
             {money(product.priceEurCents, 'EUR')} · {money(product.priceUsdCents, 'USD')}
           </Text>
@@ -58,5 +58,4 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', padding: space.md },
   open: { borderColor: colors.link, backgroundColor: colors.tint },
   faded: { opacity: opacity.disabled },
-  terms: { rowGap: 0 },
 }));

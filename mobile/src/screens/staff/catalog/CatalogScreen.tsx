@@ -11,7 +11,7 @@ import { useOpenProduct } from './use-open-product';
 
 const NEW = 'new';
 
-export default function CatalogScreen({ route, navigation }: ScreenProps<'Catalog'>): ReactNode {
+export function CatalogScreen({ route, navigation }: ScreenProps<'Catalog'>): ReactNode {
   const { t } = useWording();
   const hasRoom = useHasRoomBeside();
   const { openId, hasUnsaved, setHasUnsaved, question } = useOpenProduct({ route, navigation });

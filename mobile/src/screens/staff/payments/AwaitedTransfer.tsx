@@ -1,19 +1,21 @@
 import type { Order } from '@jabita/core/api/orders';
 import { memo, type ReactNode } from 'react';
-import { AskFirstButton } from '../../../components/staff/AskFirstButton';
 import { OrderAmount } from '../../../components/staff/OrderAmount';
 import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Column';
 import { Text } from '../../../components/ui/Text';
 import { useWording } from '../../../i18n/wording';
-import { useChangeStatusMutation } from '../../../store/staff-orders-api';
+import { NextStepButton } from '../order/NextStepButton';
 
 export const AwaitedTransfer = memo(function AwaitedTransfer({ due }: { due: Order }): ReactNode {
   const { t, money, whenInCuba } = useWording();
-  const [changeStatus] = useChangeStatusMutation();
   const { id, number } = due;
   const amount = money(due.totalCents, due.currency);
-  const facts = [t(`order.method.${due.paymentMethod}`), due.addressSnapshot?.fullName];
+  const name = due.addressSnapshot?.fullName;
+  const facts = [
+    t(`order.method.${due.paymentMethod}`),
+    name && t('staffPayments.recipient', { name }),
+  ];
 
   return (
     <Card role="group" aria-label={number}>
@@ -24,14 +26,7 @@ export const AwaitedTransfer = memo(function AwaitedTransfer({ due }: { due: Ord
           {t('staffPayments.transfers.deadline', { when: whenInCuba(due.payBy) })}
         </Text>
       </Column>
-      <AskFirstButton
-        label={t('staffPayments.transfers.confirm')}
-        question={t('staffPayments.transfers.question', { amount })}
-        caution={t('staffPayments.transfers.caution', { number })}
-        yes={t('staffPayments.transfers.yes')}
-        act={() => changeStatus({ id, from: 'awaiting_transfer', to: 'paid' })}
-        done={t('staffPayments.transfers.done', { number })}
-      />
+      <NextStepButton order={due} />
     </Card>
   );
 });

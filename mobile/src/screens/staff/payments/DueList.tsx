@@ -1,6 +1,6 @@
 import type { Page } from '@jabita/core/api/paging';
 import { sumOf } from '@jabita/core/money';
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Loaded } from '../../../components/states/Loaded';
 import { PullToRefresh } from '../../../components/states/PullToRefresh';
@@ -18,6 +18,7 @@ interface Props<Due> {
   kind: 'transfers' | 'refunds';
   query: PagedQuery<Due>;
   Item: ComponentType<{ due: Due }>;
+  header?: ReactElement;
 }
 
 export function countOf({ currentData, hasNextPage }: PagedQuery<unknown>): string {
@@ -26,7 +27,12 @@ export function countOf({ currentData, hasNextPage }: PagedQuery<unknown>): stri
 }
 
 /** Money that is due to come in, or to go back. */
-export function DueList<Due extends { id: string }>({ kind, query, Item }: Props<Due>): ReactNode {
+export function DueList<Due extends { id: string }>({
+  kind,
+  query,
+  Item,
+  header,
+}: Props<Due>): ReactNode {
   const { t } = useWording();
   return (
     <Loaded query={query}>
@@ -37,6 +43,7 @@ export function DueList<Due extends { id: string }>({ kind, query, Item }: Props
           onEndReached={() => query.hasNextPage && query.fetchNextPage()}
           refreshControl={<PullToRefresh query={query} />}
           contentContainerStyle={pageContent}
+          ListHeaderComponent={header}
           ListEmptyComponent={
             <Signpost
               icon="checkmark-done"

@@ -11,13 +11,14 @@ import { useOwedRefundsInfiniteQuery } from '../../../store/staff-payments-api';
 import { pageContent } from '../../../theme/layout';
 import { space } from '../../../theme/tokens';
 import type { ScreenProps } from '../../../types/routes';
+import { OrderTasks } from '../order/tasks/OrderTasks';
 import { AwaitedTransfer } from './AwaitedTransfer';
 import { countOf, DueList } from './DueList';
 import { OwedRefund } from './OwedRefund';
 
 const KINDS = ['transfers', 'refunds'] as const;
 
-export default function PaymentsScreen({ navigation }: ScreenProps<'Payments'>): ReactNode {
+export function PaymentsScreen({ navigation }: ScreenProps<'Payments'>): ReactNode {
   const { t } = useWording();
   const [shown, setShown] = useState<(typeof KINDS)[number]>('transfers');
   const due = {
@@ -25,16 +26,19 @@ export default function PaymentsScreen({ navigation }: ScreenProps<'Payments'>):
     refunds: useOwedRefundsInfiniteQuery(),
   };
 
+  const statement = (
+    <LinkCard
+      icon="cloud-upload"
+      title={t('staffPayments.upload')}
+      detail={t('staffPayments.uploadDetail')}
+      onPress={() => navigation.navigate('Statement')}
+    />
+  );
+
   return (
     <Screen>
       <TopBar isTab title={t('screens.Payments')} />
       <View style={[pageContent, styles.header]}>
-        <LinkCard
-          icon="cloud-upload"
-          title={t('staffPayments.upload')}
-          detail={t('staffPayments.uploadDetail')}
-          onPress={() => navigation.navigate('Statement')}
-        />
         <ChipStrip role="radiogroup" aria-label={t('screens.Payments')}>
           {KINDS.map((kind) => (
             <Chip
@@ -46,7 +50,11 @@ export default function PaymentsScreen({ navigation }: ScreenProps<'Payments'>):
           ))}
         </ChipStrip>
       </View>
-      {shown === 'transfers' && <DueList kind={shown} query={due[shown]} Item={AwaitedTransfer} />}
+      {shown === 'transfers' && (
+        <OrderTasks>
+          <DueList kind={shown} query={due[shown]} Item={AwaitedTransfer} header={statement} />
+        </OrderTasks>
+      )}
       {shown === 'refunds' && <DueList kind={shown} query={due[shown]} Item={OwedRefund} />}
     </Screen>
   );

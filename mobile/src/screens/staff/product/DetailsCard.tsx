@@ -11,12 +11,13 @@ export function DetailsCard({ control }: Pick<ProductForm, 'control'>): ReactNod
   return (
     <Card title={t('staffCatalog.editor.details')}>
       <Row wrap gap="md">
-        <ProductText control={control} name="descriptionEs" multiline />
-        <ProductText control={control} name="descriptionEn" multiline />
+        <ProductText control={control} name="descriptionEs" multiline numberOfLines={6} />
+        <ProductText control={control} name="descriptionEn" multiline numberOfLines={6} />
         <ProductText
           control={control}
           name="keywords"
           width="full"
+          multiline
           autoCapitalize="none"
           hint={t('staffCatalog.editor.keywordsHint')}
         />

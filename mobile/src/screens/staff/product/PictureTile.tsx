@@ -5,7 +5,6 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useWording } from '../../../i18n/wording';
-import { layout } from '../../../theme/layout';
 import { themedStyles } from '../../../theme/theme';
 import { pictureSize, radius, space } from '../../../theme/tokens';
 
@@ -24,9 +23,9 @@ export function PictureTile({ url, place, disabled, onMakeCover, onRemove }: Pro
   return (
     <View style={[styles.tile, place === 1 && styles.cover]}>
       <Image source={url} accessibilityLabel="" style={styles.picture} />
-      <Row spread style={styles.actions}>
+      <Row spread gap="xs">
         {place === 1 ? (
-          <Text variant="caption" color="link" centered style={layout.fill}>
+          <Text variant="caption" color="link" centered style={styles.caption}>
             {t('staffCatalog.pictures.cover')}
           </Text>
         ) : (
@@ -59,5 +58,5 @@ const useStyles = themedStyles((colors) => ({
   },
   cover: { borderColor: colors.link },
   picture: { width: '100%', aspectRatio: 1, backgroundColor: colors.tint },
-  actions: { gap: 0, paddingLeft: space.xs },
+  caption: { flex: 1, marginLeft: space.xs, marginRight: -space.sm },
 }));

@@ -20,7 +20,7 @@ interface Props {
   /** None for a new product. Give the editor a `key` for each. */
   productId?: string;
   onSaved(productId: string): void;
-  /** Beside the list, it is the list that closes the editor and asks about unsaved edits. */
+  /** Beside the list, it is the list that closes the editor or swaps its product. */
   beside?: { onClose(): void; onUnsavedChange(hasUnsaved: boolean): void };
 }
 
@@ -65,7 +65,7 @@ export function ProductEditor({ productId, onSaved, beside }: Props): ReactNode 
           </FormPage>
         )}
       </Loaded>
-      {!beside && <DiscardGuard hasUnsaved={hasUnsaved} />}
+      <DiscardGuard hasUnsaved={hasUnsaved} />
     </Screen>
   );
 }

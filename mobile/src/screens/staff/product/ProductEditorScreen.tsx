@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../../types/routes';
 import { ProductEditor } from './ProductEditor';
 
-export default function ProductEditorScreen({
+export function ProductEditorScreen({
   route,
   navigation,
 }: ScreenProps<'ProductEditor'>): ReactNode {

@@ -1,12 +1,13 @@
 import { PROVINCE_IDS } from '@jabita/core/provinces';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/ui/Card';
-import { Column } from '../../../components/ui/Column';
 import { Divider } from '../../../components/ui/Divider';
 import { Field } from '../../../components/ui/Field';
 import { Text } from '../../../components/ui/Text';
 import { useWording } from '../../../i18n/wording';
+import { space } from '../../../theme/tokens';
 import { ProvinceStock } from './ProvinceStock';
 import { StockRow } from './StockRow';
 import { byProvince, type TypedLevel } from './typed-product';
@@ -46,11 +47,18 @@ export function StockCard({ form }: { form: ProductForm }): ReactNode {
         )}
       </StockRow>
       <Divider />
-      <Column gap="xs">
+      <View style={styles.provinces}>
         {PROVINCE_IDS.map((id) => (
-          <ProvinceStock key={id} control={form.control} id={id} />
+          <View key={id} style={styles.province}>
+            <ProvinceStock control={form.control} id={id} />
+          </View>
         ))}
-      </Column>
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  provinces: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, columnGap: space.xxl },
+  province: { flexGrow: 1, flexShrink: 1, flexBasis: 264 },
+});

@@ -3,6 +3,7 @@ import type { ProvinceChanges } from '@jabita/core/api/staff-catalog';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
 import { Pill } from '../../../components/ui/Pill';
 import { Row } from '../../../components/ui/Row';
@@ -11,6 +12,7 @@ import { ToggleRow } from '../../../components/ui/ToggleRow';
 import { useToast } from '../../../hooks/use-toast';
 import { useWording } from '../../../i18n/wording';
 import { useChangeProvinceMutation } from '../../../store/staff-provinces-api';
+import { layout } from '../../../theme/layout';
 import { space } from '../../../theme/tokens';
 import { PauseDialog } from './PauseDialog';
 
@@ -29,8 +31,9 @@ export function ProvinceCard({ province }: { province: Province }): ReactNode {
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
-      <Row spread wrap>
-        <Text variant="section" color="link" role="heading">
+      <Row>
+        <Icon name="location" color="link" />
+        <Text variant="section" role="heading" style={layout.fill}>
           {name}
         </Text>
         {!active && <Pill tone="warning" icon="pause" label={t('common.paused')} />}

@@ -9,7 +9,7 @@ import { useWording } from '../../../i18n/wording';
 import { useProvincesQuery } from '../../../store/staff-provinces-api';
 import { ProvinceCard } from './ProvinceCard';
 
-export default function ProvincesScreen(): ReactNode {
+export function ProvincesScreen(): ReactNode {
   const { t } = useWording();
   return (
     <Screen>

@@ -15,8 +15,9 @@ interface Props {
 }
 
 export function CandidateCard({ order, onPress, children }: Props): ReactNode {
-  const { money, day } = useWording();
-  const facts = [day(order.createdAt), order.addressSnapshot?.fullName];
+  const { t, money, day } = useWording();
+  const name = order.addressSnapshot?.fullName;
+  const facts = [day(order.createdAt), name && t('staffPayments.recipient', { name })];
   return (
     <Card onPress={onPress}>
       <Column gap="xs">

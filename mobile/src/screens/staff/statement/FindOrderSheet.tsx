@@ -4,15 +4,21 @@ import { Button } from '../../../components/ui/Button';
 import { SearchBox } from '../../../components/ui/SearchBox';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
+import { useDebounced } from '../../../hooks/use-debounced';
 import { useWording } from '../../../i18n/wording';
+import { useJustOpened } from '../payments/use-just-opened';
 import { Candidates } from './Candidates';
 import { SettleWithOrder, type Settling } from './SettleWithOrder';
+
+const TYPING_PAUSE_MS = 250;
 
 export function FindOrderSheet(settling: Settling): ReactNode {
   const { t, money } = useWording();
   const { line, onClose } = settling;
   const [typed, setTyped] = useState('');
   const [order, setOrder] = useState<Order>();
+  const isJustChosen = useJustOpened(order !== undefined);
+  const sought = useDebounced(typed, TYPING_PAUSE_MS);
   const title = t('staffPayments.statement.findOrder');
 
   return (
@@ -22,7 +28,7 @@ export function FindOrderSheet(settling: Settling): ReactNode {
       </Text>
       {order ? (
         <>
-          <SettleWithOrder {...settling} order={order} />
+          <SettleWithOrder {...settling} order={order} isJustChosen={isJustChosen} />
           <Button
             kind="quiet"
             label={t('staffPayments.statement.pickAnother')}
@@ -37,7 +43,7 @@ export function FindOrderSheet(settling: Settling): ReactNode {
             value={typed}
             onChangeText={setTyped}
           />
-          <Candidates line={line} typed={typed} onChoose={setOrder} />
+          <Candidates line={line} typed={sought} onChoose={setOrder} />
         </>
       )}
     </Sheet>

@@ -3,12 +3,14 @@ import type { StatementLine } from '@jabita/core/api/statements';
 import type { ReactNode } from 'react';
 import { FailureNotice } from '../../../components/forms/FailureNotice';
 import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { useAttempt } from '../../../hooks/use-attempt';
 import { useWording } from '../../../i18n/wording';
 import { useStaffOrderQuery } from '../../../store/staff-orders-api';
+import { personName } from '../order/person-name';
 import { CandidateCard } from './CandidateCard';
-import { canPay } from './findings';
+import { canPay, mayHavePaid } from './findings';
 import { useLineActions } from './use-line-actions';
 
 const WORDS = {
@@ -22,16 +24,21 @@ export interface Settling {
   onClose(): void;
 }
 
+interface Props extends Settling {
+  order: Order;
+  isJustChosen: boolean;
+}
+
 /** A line pays the chosen order if that awaits exactly this money. Otherwise it is owed back. */
-export function SettleWithOrder(props: Settling & { order: Order }): ReactNode {
-  const { line, order, readAgain, onClose } = props;
+export function SettleWithOrder(props: Props): ReactNode {
+  const { line, order, isJustChosen, readAgain, onClose } = props;
   const { t, money } = useWording();
-  const sender = useStaffOrderQuery(order.id).currentData?.sender;
+  const name = personName(useStaffOrderQuery(order.id).currentData?.sender ?? null);
   const way = canPay(line, order) ? 'pay' : 'oweBack';
   const settle = useLineActions()[way];
   const facts = { number: order.number, amount: money(line.amountCents, line.currency) };
-  const word = (name: keyof typeof WORDS.pay): string =>
-    t(`staffPayments.${WORDS[way][name]}`, facts);
+  const word = (part: keyof typeof WORDS.pay): string =>
+    t(`staffPayments.${WORDS[way][part]}`, facts);
   const { start, busy, failure } = useAttempt(
     { act: () => settle(line, order.id).finally(readAgain), done: word('done') },
     onClose,
@@ -40,13 +47,12 @@ export function SettleWithOrder(props: Settling & { order: Order }): ReactNode {
   return (
     <>
       <CandidateCard order={order}>
-        {sender && (
-          <Text variant="small">{sender.displayName || (sender.email ?? sender.phone)}</Text>
-        )}
+        {name !== undefined && <Text variant="small">{t('staffPayments.sender', { name })}</Text>}
       </CandidateCard>
+      {mayHavePaid(line, order) && <Notice text={t('staffPayments.statement.alreadyPaid')} />}
       <Text>{word('caution')}</Text>
       <FailureNotice error={failure} />
-      <Button label={word('label')} busy={busy} onPress={start} />
+      <Button label={word('label')} busy={busy} disabled={isJustChosen} onPress={start} />
     </>
   );
 }

@@ -13,7 +13,7 @@ import { SourceCard, type Source } from './SourceCard';
 import { TallyNotice } from './TallyNotice';
 import { useConfirmMatches } from './use-confirm-matches';
 
-export default function StatementScreen(): ReactNode {
+export function StatementScreen(): ReactNode {
   const { t } = useWording();
   const [source, setSource] = useState<Source>({});
   const { file, currency } = source;

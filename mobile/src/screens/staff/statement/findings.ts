@@ -1,8 +1,16 @@
 import type { Order } from '@jabita/core/api/orders';
 import type { StatementLine } from '@jabita/core/api/statements';
+import { usesGateway } from '@jabita/core/payment-methods';
 
 export type Doubt =
-  'unknown' | 'other_currency' | 'too_little' | 'too_much' | 'late' | 'doubled' | 'other_method';
+  | 'unknown'
+  | 'other_currency'
+  | 'too_little'
+  | 'too_much'
+  | 'late'
+  | 'doubled'
+  | 'extra'
+  | 'other_method';
 
 export const GROUPS = ['matches', 'doubts', 'handled'] as const;
 
@@ -21,13 +29,20 @@ export function doubtAbout(line: StatementLine): Doubt {
     return line.amountCents < totalCents ? 'too_little' : 'too_much';
   }
   if (status === 'cancelled') return 'late';
-  return status === 'awaiting_payment' || status === 'payment_failed' ? 'other_method' : 'doubled';
+  if (status === 'awaiting_payment' || status === 'payment_failed') return 'other_method';
+  return line.amountCents === totalCents ? 'doubled' : 'extra';
+}
+
+function isTotalOf(line: StatementLine, order: Order): boolean {
+  return order.totalCents === line.amountCents && order.currency === line.currency;
 }
 
 export function canPay(line: StatementLine, order: Order): boolean {
-  return (
-    order.status === 'awaiting_transfer' &&
-    order.totalCents === line.amountCents &&
-    order.currency === line.currency
-  );
+  return order.status === 'awaiting_transfer' && isTotalOf(line, order);
+}
+
+/** An order that was confirmed by hand keeps no trace of a line that did not name it. */
+export function mayHavePaid(line: StatementLine, order: Order): boolean {
+  const wasPaid = order.expectedBy !== null;
+  return wasPaid && !usesGateway(order.paymentMethod) && isTotalOf(line, order);
 }
