@@ -9,7 +9,7 @@ test.each([
 ])("a combo's contents become a list, however they were typed: %j", (typed) => {
   expect(read(typed)).toEqual({
     summary: 'Para el mes.',
-    contents: [{ count: 2, name: 'Arroz, en saco (2.5 kg)' }, { name: 'Una jaba' }],
+    contents: [{ count: '2', name: 'Arroz, en saco', unit: '2.5 kg' }, { name: 'Una jaba' }],
   });
 });
 

@@ -3,18 +3,18 @@ import type { Language } from './preferences';
 export interface Description {
   summary: string;
   /** What a combo holds. */
-  contents: { count?: number; name: string }[];
+  contents: { count?: string; name: string; unit?: string }[];
 }
 
 const CONTENTS_HEADING = /\b(?:incluye|contiene|includes|contains)\s*:/i;
-const COUNTED = /^(\d+)\s*(?:×|x\s)\s*(.+)$/i;
+const COUNT_NAME_UNIT = /^(?:(\d+)\s*(?:×|x\s)\s*)?(.+?)(?: \((\d[^()]*)\))?$/i;
 
 function contentOf(entry: string): Description['contents'][number] {
-  const [, count, name] = COUNTED.exec(entry) ?? [];
-  return name ? { count: Number(count), name } : { name: entry };
+  const [, count, name = entry, unit] = COUNT_NAME_UNIT.exec(entry) ?? [];
+  return { count, name, unit };
 }
 
-/** Reads "Para el mes. Incluye: 2 × Arroz; 1 × Aceite." as a sentence and a list. */
+/** Reads "Para el mes. Incluye: 2 × Arroz (5 lb); 1 × Aceite." as a sentence and a list. */
 export function descriptionIn(
   language: Language,
   { descriptionEs, descriptionEn }: { descriptionEs: string; descriptionEn: string },

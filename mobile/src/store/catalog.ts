@@ -1,6 +1,6 @@
 import type { Product, Province } from '@jabita/core/api/catalog';
-import { limitIn } from '@jabita/core/cart';
 import type { Recipient } from '@jabita/core/api/recipients';
+import { limitIn } from '@jabita/core/cart';
 import { CAPITAL, PROVINCE_NAMES, type ProvinceId } from '@jabita/core/provinces';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectCatalog } from './catalog-api';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/use-app-navigation';
 import { useCartLine } from '../../hooks/use-cart-line';
 import { useWording } from '../../i18n/wording';
-import { selectLimit } from '../../store/catalog';
+import { selectLimit, selectProvinceName } from '../../store/catalog';
 import { useAppSelector } from '../../store/store';
 import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
@@ -18,17 +18,19 @@ import { CartStepper } from './CartStepper';
 import { HeartButton } from './HeartButton';
 import { LineProblemNotice } from './LineProblemNotice';
 import { Price } from './Price';
-import { StockPill } from './StockPill';
 
 /** A price beside an open stepper. On a narrow phone the picture gives way to it. */
 const DETAILS_WIDTH = 200;
 
 export const ProductRow = memo(function ProductRow({ product }: { product: Product }): ReactNode {
   const styles = useStyles();
-  const { nameOf } = useWording();
+  const { t, nameOf } = useWording();
   const navigation = useAppNavigation();
   const line = useCartLine(product);
-  const isOnSale = useAppSelector((state) => selectLimit(state, product) > 0);
+  const missingIn = useAppSelector((state) =>
+    selectLimit(state, product) > 0 ? null : selectProvinceName(state),
+  );
+  const isOnSale = missingIn === null;
   const open = (): void => navigation.navigate('Product', { productId: product.id });
 
   return (
@@ -55,9 +57,9 @@ export const ProductRow = memo(function ProductRow({ product }: { product: Produ
               <CartStepper line={line} />
             </Row>
           ) : (
-            <Row style={styles.stock}>
-              <StockPill product={product} />
-            </Row>
+            <Text variant="label" color="textSoft" style={styles.stock}>
+              {t('shop.unavailable', { province: missingIn })}
+            </Text>
           )}
         </View>
       </Row>

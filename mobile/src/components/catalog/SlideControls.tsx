@@ -31,7 +31,7 @@ export function SlideControls({ count, current, disabled, onPrevious, onNext }: 
 }
 
 const useStyles = themedStyles((colors) => ({
-  controls: { justifyContent: 'center' },
+  controls: { alignSelf: 'center' },
   dot: {
     width: space.sm,
     height: space.sm,

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { BrowseInstead } from '../../../components/catalog/BrowseInstead';
 import { Text } from '../../../components/ui/Text';
 import { useWording } from '../../../i18n/wording';
 import { selectProvinceName } from '../../../store/catalog';
 import { useAppSelector } from '../../../store/store';
 import { space } from '../../../theme/tokens';
-import { StyleSheet } from 'react-native';
 
 export function SearchOutcome({ count }: { count: number }): ReactNode {
   const { t } = useWording();

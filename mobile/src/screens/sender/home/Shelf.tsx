@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
@@ -11,13 +11,13 @@ import { space } from '../../../theme/tokens';
 import { ShelfProblem } from './ShelfProblem';
 import { ShelfTile } from './ShelfTile';
 import type { StockedCategory } from './shelves';
-
-const TILE_WIDTH = 152;
+import { useTileLayout } from './use-tile-layout';
 
 export const Shelf = memo(function Shelf({ category }: { category: StockedCategory }): ReactNode {
   const { t, nameOf } = useWording();
   const navigation = useAppNavigation();
-  const tileWidth = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const tiles = useTileLayout();
+  const products = category.products.slice(0, tiles.count);
   const name = nameOf(category);
 
   return (
@@ -35,8 +35,8 @@ export const Shelf = memo(function Shelf({ category }: { category: StockedCatego
       </Row>
       <FlatList
         horizontal
-        data={category.products}
-        renderItem={({ item }) => <ShelfTile product={item} width={tileWidth} />}
+        data={products}
+        renderItem={({ item }) => <ShelfTile product={item} width={tiles.width} />}
         initialNumToRender={3}
         maxToRenderPerBatch={2}
         windowSize={2}
@@ -45,7 +45,7 @@ export const Shelf = memo(function Shelf({ category }: { category: StockedCatego
         style={styles.shelf}
         contentContainerStyle={styles.tiles}
       />
-      {category.products.map((product) => (
+      {products.map((product) => (
         <ShelfProblem key={product.id} product={product} />
       ))}
     </Column>

@@ -32,7 +32,7 @@ export const ShelfTile = memo(function ShelfTile({ product, width }: Props): Rea
       >
         <Thumbnail url={product.imageUrls[0]} size="tile" style={styles.picture} />
         <View style={styles.words}>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={3}>
             {nameOf(product)}
           </Text>
           <Row gap="xs">
@@ -55,6 +55,11 @@ const styles = StyleSheet.create({
   tile: { gap: space.xs, padding: 0, overflow: 'hidden' },
   link: { flexGrow: 1 },
   picture: { width: '100%', borderRadius: 0 },
-  words: { paddingTop: space.sm, paddingHorizontal: space.md },
+  words: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingTop: space.sm,
+    paddingHorizontal: space.md,
+  },
   buying: { justifyContent: 'flex-end', padding: space.md, paddingTop: 0 },
 });

@@ -1,5 +1,5 @@
 import type { Product } from '@jabita/core/api/catalog';
-import { memo, useMemo, useState, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, Platform, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { EmptyProvince } from '../../../components/catalog/EmptyProvince';
 import { ProductRow } from '../../../components/catalog/ProductRow';
@@ -37,6 +37,11 @@ export const Storefront = memo(function Storefront({ catalog, refetch }: Props):
   const found = useOnSale(matches);
   const onSale = useOnSale(products);
   const shelves = useMemo(() => shelvesOf(categories, onSale), [categories, onSale]);
+  const list = useRef<FlatList<Entry>>(null);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [sought]);
 
   const header = (
     <>
@@ -54,6 +59,7 @@ export const Storefront = memo(function Storefront({ catalog, refetch }: Props):
 
   return (
     <FlatList<Entry>
+      ref={list}
       data={matches ? found : shelves}
       renderItem={renderEntry}
       ListHeaderComponent={header}

@@ -24,10 +24,15 @@ export function DescriptionCard({ product }: { product: Product }): ReactNode {
             {t('shop.contents')}
           </Text>
           <Column role="list">
-            {contents.map(({ count, name }, index) => (
+            {contents.map(({ count, name, unit }, index) => (
               <Row key={index} gap="md" role="listitem">
                 {count ? <Pill label={`${count} ×`} /> : <Icon name="checkmark" color="link" />}
                 <Text style={layout.fill}>{name}</Text>
+                {unit !== undefined && (
+                  <Text variant="small" color="textMuted">
+                    {unit}
+                  </Text>
+                )}
               </Row>
             ))}
           </Column>

@@ -1,19 +1,15 @@
 import type { Category, Product } from '@jabita/core/api/catalog';
-import { LIMITS } from '@jabita/core/limits';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Price } from '../../../components/catalog/Price';
-import { StockPill } from '../../../components/catalog/StockPill';
 import { Column } from '../../../components/ui/Column';
-import { Pill } from '../../../components/ui/Pill';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useWording } from '../../../i18n/wording';
-import { selectLimit } from '../../../store/catalog';
-import { useAppSelector } from '../../../store/store';
 import { pageContent } from '../../../theme/layout';
 import { DescriptionCard } from './DescriptionCard';
 import { ProductPictures } from './ProductPictures';
+import { ProductPills } from './ProductPills';
 
 interface Props {
   product: Product;
@@ -21,8 +17,7 @@ interface Props {
 }
 
 export const ProductPage = memo(function ProductPage({ product, categories }: Props): ReactNode {
-  const { t, nameOf } = useWording();
-  const limit = useAppSelector((state) => selectLimit(state, product));
+  const { nameOf } = useWording();
   const category = categories.find(({ id }) => id === product.categoryId);
 
   return (
@@ -43,13 +38,7 @@ export const ProductPage = memo(function ProductPage({ product, categories }: Pr
             <Text color="textMuted">{product.unit}</Text>
           </Row>
         </Column>
-        <Row wrap>
-          <StockPill product={product} />
-          {product.keepCold && <Pill icon="snow" label={t('shop.keepCold')} />}
-          {limit > 0 && limit < LIMITS.lineQty && (
-            <Pill tone="neutral" label={t('shop.perOrder', { limit })} />
-          )}
-        </Row>
+        <ProductPills product={product} />
         <DescriptionCard product={product} />
       </View>
     </ScrollView>
