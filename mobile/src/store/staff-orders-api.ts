@@ -75,7 +75,7 @@ export const staffOrdersApi = api.injectEndpoints({
       query: statusRequest,
       invalidatesTags: ['Orders'],
     }),
-    // One mutation for them all, so that the queue is read again only at the end.
+    // One mutation for them all, so that the queue is not read again after each.
     changeStatuses: build.mutation<Partial<Record<string, Failure>>, OfOrder<StatusChange>[]>({
       queryFn: async (changes, { extra }) => ({
         data: await changeEach((extra as StoreServices).http, changes),

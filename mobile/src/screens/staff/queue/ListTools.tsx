@@ -28,6 +28,7 @@ export function ListTools({ queue, selection }: { queue: Queue; selection: Selec
               ? t('staffQueue.selectNone')
               : t('staffQueue.selectAll', { count: orders.length })
           }
+          disabled={orders.length === 0 && selection.chosen.length === 0}
           onPress={() => selection.choose(hasAll ? [] : orders)}
         />
         <Button

@@ -43,10 +43,9 @@ export function SelectionBar({
     const changes = chosen.map(({ id, status }) => ({ id, from: status, to }));
     const failures = await changeStatuses(changes).unwrap();
     const summary = batchSummary(chosen, failures, to, wording);
-    if (chosen.every(({ id }) => !failures[id])) {
-      say(summary);
-      return selection.setIsOn(false);
-    }
+    // This bar may have been closed meanwhile.
+    say(summary);
+    if (chosen.every(({ id }) => !failures[id])) return selection.setIsOn(false);
     setShortfall(summary);
     // Those that got no answer stay chosen, for another try.
     selection.choose(chosen.filter(({ id }) => failures[id] && !isRefusal(failures[id])));

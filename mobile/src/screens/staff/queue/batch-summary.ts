@@ -3,6 +3,13 @@ import type { OrderStatus } from '@jabita/core/order-status';
 import type { Wording } from '../../../i18n/wording';
 import type { Failure } from '../../../types/failure';
 
+const MOST_NAMED = 6;
+
+function naming(numbers: string[]): string {
+  const named = numbers.slice(0, MOST_NAMED).join(', ');
+  return numbers.length > MOST_NAMED ? `${named} (+${numbers.length - MOST_NAMED})` : named;
+}
+
 /** How many moved, then each reason with the orders that it held back. */
 export function batchSummary(
   orders: Pick<Order, 'id' | 'number'>[],
@@ -21,6 +28,6 @@ export function batchSummary(
   const moved = orders.filter(({ id }) => !failures[id]).length;
   return [
     t('staffQueue.movedSome', { status, moved, total: orders.length }),
-    ...[...heldBack].map(([reason, numbers]) => `${numbers.join(', ')}: ${reason}`),
+    ...[...heldBack].map(([reason, numbers]) => `${naming(numbers)}: ${reason}`),
   ].join('\n');
 }
