@@ -29,3 +29,13 @@ test('a sender changes their own preferences, and nothing else', async () => {
   expect(changed).toMatchObject(changes);
   expect(await sender.get('/me')).toEqual(changed);
 });
+
+test('signing out takes the phone’s push token off the profile', async () => {
+  const { shop, sender } = await openShopWithPeople();
+  await sender.patch('/me', { pushToken: 'token' });
+
+  await sender.delete('/auth/session');
+
+  const again = await shop.sender({ address: sender.address });
+  expect(await again.get('/me')).toMatchObject({ id: sender.profile.id, pushToken: null });
+});

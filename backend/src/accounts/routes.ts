@@ -37,6 +37,8 @@ export function accountRoutes(app: Api, parts: Parts): void {
   );
 
   app.delete('/auth/session', async (request, reply) => {
+    // The next person to use that phone must get none of this one's pushes.
+    await parts.store.profiles.update(request.profile.id, { pushToken: null });
     await endSession(parts, bearerToken(request));
     return reply.code(204).send();
   });
