@@ -121,9 +121,13 @@ test('the summary names what a cut connection or a changed order left unconfirme
   const statement = statementOf(`${kept.number};45,00`, `${dropped.number};45,00`);
   const page = await openStatement(openApp, shop, statement);
 
-  await page.route(`**/${dropped.id}/status`, (route) => route.abort(), { times: 1 });
+  await expect(heading(page, 'Coinciden (2)')).toBeVisible();
+  for (const cut of [`**/${dropped.id}/status`, '**/statements*']) {
+    await page.route(cut, (route) => route.abort(), { times: 1 });
+  }
   await button(page, 'Confirmar 2 transferencias').click();
   await expect(text(page, 'Confirmaste 1 transferencia. Queda 1 por comprobar.')).toBeVisible();
+  await button(page, 'Intentar de nuevo').last().click();
 
   await page.route(`**/${dropped.id}/status`, async (route) => {
     await sender.post(`/orders/${dropped.id}/cancel`);

@@ -6,6 +6,9 @@ import type { Query } from '../states/query';
 import { Skeleton } from '../states/Skeleton';
 import { TableFailure } from './TableFailure';
 
+/** For the query: an upload that a weak connection keeps cutting would be sent without end. */
+export const RETRIED_BY_HAND = { refetchOnReconnect: false };
+
 /** Stands under a chosen file, on a padded page, while it is read or when it cannot be. */
 export function TableReading({ query }: { query: Query }): ReactNode {
   if (query.isFetching && !query.currentData) {

@@ -6,7 +6,7 @@ export const staffPayments = bilingual(
     upload: 'Subir extracto del banco',
     uploadDetail: 'Confirma muchas de una vez',
     recipient: 'Para %{name}',
-    sender: 'Lo envía %{name}',
+    sender: 'Lo pidió %{name}',
     openOrder: 'Ver el pedido %{number}',
     transfers: {
       tab: 'Transferencias',
@@ -57,7 +57,7 @@ export const staffPayments = bilingual(
       finding: {
         paid_order: 'Ya pagó un pedido',
         recorded_owed: 'Ya anotada para devolver',
-        unknown: 'No trae el número de ningún pedido.',
+        unknown: 'No nombra ningún pedido nuestro.',
         other_currency: 'El pedido es de %{total}, en otra moneda. ¿Elegiste bien la de la cuenta?',
         too_little: 'El pedido es de %{total}: faltan %{gap}.',
         too_much: 'El pedido es de %{total}: sobran %{gap}.',
@@ -89,7 +89,7 @@ export const staffPayments = bilingual(
     upload: 'Upload a statement',
     uploadDetail: 'Confirm many at once',
     recipient: 'For %{name}',
-    sender: 'Sent by %{name}',
+    sender: 'Ordered by %{name}',
     openOrder: 'Open order %{number}',
     transfers: {
       tab: 'Transfers',

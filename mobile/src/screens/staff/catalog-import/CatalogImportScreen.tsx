@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState, type ReactNode } from 'react';
 import { FailureNotice } from '../../../components/forms/FailureNotice';
 import { TablePicker } from '../../../components/tables/TablePicker';
-import { TableReading } from '../../../components/tables/TableReading';
+import { RETRIED_BY_HAND, TableReading } from '../../../components/tables/TableReading';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
@@ -20,7 +20,7 @@ export function CatalogImportScreen({ navigation }: ScreenProps<'CatalogImport'>
   const { t } = useWording();
   const { say } = useToast();
   const [file, setFile] = useState<PickedFile>();
-  const query = useImportPreviewQuery(file ?? skipToken);
+  const query = useImportPreviewQuery(file ?? skipToken, RETRIED_BY_HAND);
   const [importCatalog, { isLoading, error, reset }] = useImportCatalogMutation();
   const preview = query.currentData;
   const count = preview ? preview.created + preview.updated : 0;

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState, type ReactNode } from 'react';
-import { TableReading } from '../../../components/tables/TableReading';
+import { RETRIED_BY_HAND, TableReading } from '../../../components/tables/TableReading';
 import { Button } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
 import { TopBar } from '../../../components/ui/TopBar';
@@ -17,7 +17,10 @@ export function StatementScreen(): ReactNode {
   const { t } = useWording();
   const [source, setSource] = useState<Source>({});
   const { file, currency } = source;
-  const query = useStatementQuery(file && currency ? { file, currency } : skipToken);
+  const query = useStatementQuery(
+    file && currency ? { file, currency } : skipToken,
+    RETRIED_BY_HAND,
+  );
   const { confirm, busy, tally, forget } = useConfirmMatches(query.refetch);
   const lines = query.currentData?.lines;
   const matches = lines?.filter((line) => groupOf(line) === 'matches') ?? [];
@@ -31,11 +34,13 @@ export function StatementScreen(): ReactNode {
   const footer = (tally !== undefined || matches.length > 0) && (
     <>
       {tally && <TallyNotice tally={tally} />}
-      {matches.length > 0 && (
+      {query.isError && (
+        <Button label={t('common.tryAgain')} onPress={() => void query.refetch()} />
+      )}
+      {!query.isError && matches.length > 0 && (
         <Button
           label={t('staffPayments.statement.confirm', { count: matches.length })}
-          busy={busy}
-          disabled={query.isError}
+          busy={busy || query.isFetching}
           onPress={() => void confirm(matches)}
         />
       )}

@@ -2,7 +2,7 @@ import type { Order } from '@jabita/core/api/orders';
 import type { StatementLine } from '@jabita/core/api/statements';
 import { usesGateway } from '@jabita/core/payment-methods';
 
-export type Doubt =
+type Doubt =
   | 'unknown'
   | 'other_currency'
   | 'too_little'
