@@ -24,28 +24,26 @@ export function Skeleton(): ReactNode {
   }, [pulse]);
 
   return (
-    <Animated.View
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={[pageContent, styles.clipped, { opacity: pulse }]}
-    >
+    <View role="progressbar" aria-label={t('common.loading')} style={[pageContent, styles.clipped]}>
       {CARDS.map((card) => (
-        <Card key={card} style={styles.card}>
-          <View style={styles.picture} />
-          <Column gap="md" style={layout.fill}>
-            {LINE_WIDTHS.map((width) => (
-              <View key={width} style={[styles.line, { width }]} />
-            ))}
-          </Column>
+        <Card key={card}>
+          <Animated.View style={[styles.shapes, { opacity: pulse }]}>
+            <View style={styles.picture} />
+            <Column gap="md" style={layout.fill}>
+              {LINE_WIDTHS.map((width) => (
+                <View key={width} style={[styles.line, { width }]} />
+              ))}
+            </Column>
+          </Animated.View>
         </Card>
       ))}
-    </Animated.View>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   clipped: { flexShrink: 1, overflow: 'hidden' },
-  card: { flexDirection: 'row', alignItems: 'center' },
+  shapes: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   picture: {
     width: pictureSize.lg,
     aspectRatio: 1,
