@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useSystemScheme } from '../hooks/use-system-scheme';
 import { LanguageContext } from '../i18n/wording';
 import { tellPlatform } from '../services/platform-preferences';
 import { selectAppearance, selectLanguage } from '../store/profile';
@@ -13,7 +13,7 @@ import { SchemeContext } from '../theme/theme';
 export function Preferences({ children }: { children: ReactNode }): ReactNode {
   const language = useAppSelector(selectLanguage);
   const appearance = useAppSelector(selectAppearance);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useSystemScheme();
   const scheme = appearance === 'auto' ? systemScheme : appearance;
 
   useEffect(() => tellPlatform({ appearance, language }), [appearance, language]);
