@@ -30,7 +30,7 @@ export const ShelfTile = memo(function ShelfTile({ product, width }: Props): Rea
         onPress={() => navigation.navigate('Product', { productId: product.id })}
         style={styles.link}
       >
-        <Thumbnail url={product.imageUrls[0]} size="tile" style={styles.picture} />
+        <Thumbnail url={product.imageUrls[0]} size="fill" style={styles.picture} />
         <View style={styles.words}>
           <Text variant="label" numberOfLines={3}>
             {nameOf(product)}
@@ -54,7 +54,7 @@ export const ShelfTile = memo(function ShelfTile({ product, width }: Props): Rea
 const styles = StyleSheet.create({
   tile: { gap: space.xs, padding: 0, overflow: 'hidden' },
   link: { flexGrow: 1 },
-  picture: { width: '100%', borderRadius: 0 },
+  picture: { aspectRatio: 1.1, borderRadius: 0 },
   words: {
     flexGrow: 1,
     justifyContent: 'space-between',
