@@ -46,13 +46,15 @@ export function useSchemaForm<Typed extends FieldValues, Parsed>(
 
   const form = useForm({ defaultValues: defaultValues as DefaultValues<Typed>, resolver });
   // A second tap can come before the render that disables the button.
-  const submission = useRef<Promise<void>>(null);
+  const isSubmitting = useRef(false);
   return {
     ...form,
-    handleSubmit: (onValid, onInvalid) => () =>
-      (submission.current ??= form
-        .handleSubmit(onValid, onInvalid)()
-        .finally(() => (submission.current = null))),
+    handleSubmit: (onValid, onInvalid) => () => {
+      if (isSubmitting.current) return Promise.resolve(undefined);
+      isSubmitting.current = true;
+      const submit = form.handleSubmit(onValid, onInvalid);
+      return submit().finally(() => (isSubmitting.current = false));
+    },
     showFieldErrors(errors = {}) {
       for (const [path, error] of Object.entries(errors)) {
         form.setError(path as Path<Typed>, { message: fieldText(error) }, { shouldFocus: true });

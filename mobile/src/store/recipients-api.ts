@@ -1,5 +1,32 @@
-import type { NewRecipient, Recipient, RecipientChanges } from '@jabita/core/api/recipients';
-import { api } from './api';
+import type { NewRecipient, Recipient } from '@jabita/core/api/recipients';
+import type { Http } from '../services/http';
+import type { Outcome } from '../types/failure';
+import { api, type StoreServices } from './api';
+
+interface Saving {
+  values: NewRecipient;
+  /** Left out for a new recipient. */
+  id?: string;
+  isRetry: boolean;
+}
+
+const IDENTITY = ['fullName', 'phone', 'provinceId', 'municipality', 'street'] as const;
+
+async function save(http: Http, { values, id, isRetry }: Saving): Promise<Outcome<Recipient>> {
+  // The try before may have added the recipient, and lost only its answer.
+  const saved = isRetry && !id ? await http<Recipient[]>({ url: '/recipients' }) : undefined;
+  if (saved?.error) return saved;
+  const twin = saved?.data.find((other) => IDENTITY.every((name) => other[name] === values[name]));
+
+  const knownId = id ?? twin?.id;
+  // The default moves only by marking another, so an outdated form cannot unmark it.
+  const data = { ...values, isDefault: values.isDefault || undefined };
+  return http<Recipient>(
+    knownId
+      ? { method: 'PATCH', url: `/recipients/${knownId}`, data }
+      : { method: 'POST', url: '/recipients', data },
+  );
+}
 
 export const recipientsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -7,12 +34,8 @@ export const recipientsApi = api.injectEndpoints({
       query: () => ({ url: '/recipients' }),
       providesTags: ['Recipients'],
     }),
-    addRecipient: build.mutation<Recipient, NewRecipient>({
-      query: (data) => ({ method: 'POST', url: '/recipients', data }),
-      invalidatesTags: ['Recipients'],
-    }),
-    changeRecipient: build.mutation<Recipient, RecipientChanges & { id: string }>({
-      query: ({ id, ...data }) => ({ method: 'PATCH', url: `/recipients/${id}`, data }),
+    saveRecipient: build.mutation<Recipient, Saving>({
+      queryFn: (saving, { extra }) => save((extra as StoreServices).http, saving),
       invalidatesTags: ['Recipients'],
     }),
     removeRecipient: build.mutation<unknown, string>({
@@ -22,9 +45,5 @@ export const recipientsApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useRecipientsQuery,
-  useAddRecipientMutation,
-  useChangeRecipientMutation,
-  useRemoveRecipientMutation,
-} = recipientsApi;
+export const { useRecipientsQuery, useSaveRecipientMutation, useRemoveRecipientMutation } =
+  recipientsApi;

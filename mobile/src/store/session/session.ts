@@ -61,7 +61,7 @@ export class Session {
   }
 
   /** For a session that the server has already ended. */
-  async forget(parting?: Toast): Promise<void> {
+  private async forget(parting?: Toast): Promise<void> {
     if (!this.credentials) return;
     await this.switchTo(null, (last) => (dispatch) => {
       dispatch(

@@ -1,4 +1,5 @@
 import { newRecipient, type NewRecipient, type Recipient } from '@jabita/core/api/recipients';
+import { formatCubanPhone } from '@jabita/core/phone';
 import type { ProvinceId } from '@jabita/core/provinces';
 import { useEffect } from 'react';
 import type { Query } from '../../../components/states/query';
@@ -9,7 +10,7 @@ import { useWording } from '../../../i18n/wording';
 import { asFailure } from '../../../store/api';
 import { selectProvinceId } from '../../../store/catalog';
 import { recipientSaved } from '../../../store/recipient-changes';
-import { useAddRecipientMutation, useChangeRecipientMutation } from '../../../store/recipients-api';
+import { useSaveRecipientMutation } from '../../../store/recipients-api';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
 
 export type RecipientFields = SchemaForm<NewRecipient, NewRecipient>;
@@ -25,12 +26,12 @@ interface RecipientDraft {
 function startingValues(provinceId: ProvinceId, recipient?: Recipient): NewRecipient {
   return {
     fullName: '',
-    phone: '',
     provinceId,
     municipality: '',
     street: '',
     isDefault: false,
     ...recipient,
+    phone: formatCubanPhone(recipient?.phone ?? ''),
     references: recipient?.references ?? '',
     altName: recipient?.altName ?? '',
     altPhone: recipient?.altPhone ?? '',
@@ -45,9 +46,7 @@ export function useRecipientForm(recipient?: Recipient): RecipientDraft {
   const dispatch = useAppDispatch();
   const shoppedProvince = useAppSelector(selectProvinceId);
   const form = useSchemaForm(newRecipient, startingValues(shoppedProvince, recipient));
-  const [add, adding] = useAddRecipientMutation();
-  const [change, changing] = useChangeRecipientMutation();
-  const { error, isSuccess } = recipient ? changing : adding;
+  const [saveRecipient, { error, isSuccess }] = useSaveRecipientMutation();
   const { isDirty, isSubmitting } = form.formState;
   const isSaved = isSuccess && !isSubmitting;
 
@@ -57,7 +56,7 @@ export function useRecipientForm(recipient?: Recipient): RecipientDraft {
   }, [isSaved, navigation]);
 
   async function send(values: NewRecipient): Promise<void> {
-    const answer = await (recipient ? change({ ...values, id: recipient.id }) : add(values));
+    const answer = await saveRecipient({ values, id: recipient?.id, isRetry: error !== undefined });
     if (answer.error) return form.showFieldErrors(asFailure(answer.error).details?.fields);
     dispatch(recipientSaved(answer.data, recipient));
     say(t('recipients.saved'));

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Loaded } from '../../../components/states/Loaded';
 import { Pending } from '../../../components/states/Pending';
 import { PullToRefresh } from '../../../components/states/PullToRefresh';
+import { together } from '../../../components/states/together';
 import { Page } from '../../../components/ui/Page';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
@@ -11,6 +13,7 @@ import { useProfileQuery } from '../../../store/account-api';
 import { selectProfile } from '../../../store/profile';
 import { useFriendsInfiniteQuery, useLedgerInfiniteQuery } from '../../../store/rewards-api';
 import { useAppSelector } from '../../../store/store';
+import { space } from '../../../theme/tokens';
 import { BalanceHero } from './BalanceHero';
 import { FriendLine } from './FriendLine';
 import { InviteCard } from './InviteCard';
@@ -24,9 +27,8 @@ export default function RewardsScreen(): ReactNode {
   const balance = { ...useProfileQuery(), currentData: useAppSelector(selectProfile) };
   const friends = useFriendsInfiniteQuery();
   const ledger = useLedgerInfiniteQuery();
-  const refetch = (): unknown =>
-    Promise.all([balance.refetch(), friends.refetch(), ledger.refetch()]);
-  const awaited = [friends, ledger].find((query) => !query.currentData);
+  const lists = together([friends, ledger]);
+  const { refetch } = together([balance, lists]);
 
   return (
     <Screen>
@@ -40,8 +42,10 @@ export default function RewardsScreen(): ReactNode {
             refreshControl={<PullToRefresh query={{ refetch }} />}
           >
             <InviteCard profile={profile} />
-            {awaited ? (
-              <Pending query={{ ...awaited, refetch }} />
+            {!lists.currentData ? (
+              <View style={styles.unpadded}>
+                <Pending query={lists} />
+              </View>
             ) : (
               <>
                 <PagedSection
@@ -69,3 +73,5 @@ export default function RewardsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ unpadded: { margin: -space.lg } });

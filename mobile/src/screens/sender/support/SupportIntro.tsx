@@ -1,32 +1,28 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../../components/ui/Column';
 import { IconTile } from '../../../components/ui/IconTile';
 import { Pill } from '../../../components/ui/Pill';
-import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useWording } from '../../../i18n/wording';
-import { layout } from '../../../theme/layout';
+import { space } from '../../../theme/tokens';
 
 export function SupportIntro({ orderNumber }: { orderNumber?: string }): ReactNode {
   const { t } = useWording();
   return (
-    <>
-      <Row gap="md">
-        <IconTile icon="chatbubbles" tone="success" />
-        <View style={layout.fill}>
-          <Text variant="section" role="heading">
-            {t('support.title')}
-          </Text>
-          <Text variant="small" color="textMuted">
-            {t('support.hours')}
-          </Text>
-        </View>
-      </Row>
+    <Column style={styles.intro}>
+      <IconTile icon="chatbubbles" tone="success" large />
+      <Text variant="heading" role="heading" centered>
+        {t('support.title')}
+      </Text>
+      <Text color="textSoft" centered>
+        {t('support.hours')}
+      </Text>
       {orderNumber !== undefined && (
-        <Row>
-          <Pill icon="receipt" label={t('support.aboutOrder', { number: orderNumber })} />
-        </Row>
+        <Pill icon="receipt" label={t('support.aboutOrder', { number: orderNumber })} />
       )}
-    </>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ intro: { alignItems: 'center', paddingVertical: space.sm } });
