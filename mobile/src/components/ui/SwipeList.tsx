@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 import { useWording } from '../../i18n/wording';
 import { pageContent } from '../../theme/layout';
@@ -33,7 +33,7 @@ export function SwipeList<Item>({
     <SwipeListView
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View>{renderItem(item)}</View>}
+      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
       renderHiddenItem={({ item }, rows) => (
         <View style={styles.behind} aria-hidden>
           <IconButton
@@ -61,6 +61,8 @@ export function SwipeList<Item>({
 }
 
 const useStyles = themedStyles((colors) => ({
+  // A mouse drag over text would select it, which ends the swipe.
+  row: { userSelect: 'none' } as ViewStyle,
   behind: {
     flex: 1,
     alignItems: 'flex-end',
