@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { isRefusal } from '../services/http';
 import type { Outcome } from '../types/failure';
 import { accountApi } from './account-api';
-import { api } from './api';
+import { AFRESH, api } from './api';
 import { cartApi } from './cart-api';
 import { catalogApi } from './catalog-api';
 import {
@@ -18,8 +18,6 @@ import { chose } from './choices';
 import { ordersApi } from './orders-api';
 import { recipientsApi } from './recipients-api';
 import type { Thunk } from './store';
-
-const AFRESH = { subscribe: false, forceRefetch: true };
 
 /** Gives nothing while an earlier request has no answer, since that one may have made an order. */
 export function requestOrder(): Thunk<OrderRequest | undefined> {

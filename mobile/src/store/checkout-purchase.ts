@@ -5,18 +5,11 @@ import type { PaymentMethod } from '@jabita/core/payment-methods';
 import { totalsOf, type Purchase } from '@jabita/core/pricing';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectCartLines } from './cart';
-import { selectProvince, selectProvinceId } from './catalog';
+import { selectProvince, selectProvinceId, selectRecipients } from './catalog';
 import { selectCatalog } from './catalog-api';
 import { selectCourierNote } from './checkout';
 import { selectCurrency, selectProfile } from './profile';
-import { recipientsApi } from './recipients-api';
 import type { State } from './store';
-
-const selectRecipientsEntry = recipientsApi.endpoints.recipients.select();
-
-export function selectRecipients(state: State): Recipient[] | undefined {
-  return selectRecipientsEntry(state).data;
-}
 
 /** Only ever someone in the province being shopped, which is what the cart is checked against. */
 export function selectRecipient(state: State): Recipient | undefined {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWording } from '../../i18n/wording';
 import type { OrderRequest } from '../../store/checkout';
 import { Signpost } from '../states/Signpost';
+import { Page } from '../ui/Page';
 
 interface Props {
   request: OrderRequest;
@@ -14,12 +15,14 @@ export function UnansweredOrder({ request: { body }, isChecking, onCheck }: Prop
   const { t, money } = useWording();
   const total = money(body.expectedTotalCents, body.currency);
   return (
-    <Signpost
-      icon="hourglass-outline"
-      tone="warning"
-      title={t('checkout.unanswered.title')}
-      message={t('checkout.unanswered.message', { total })}
-      action={{ label: t('checkout.unanswered.check'), busy: isChecking, onPress: onCheck }}
-    />
+    <Page>
+      <Signpost
+        icon="hourglass-outline"
+        tone="warning"
+        title={t('checkout.unanswered.title')}
+        message={t('checkout.unanswered.message', { total })}
+        action={{ label: t('checkout.unanswered.check'), busy: isChecking, onPress: onCheck }}
+      />
+    </Page>
   );
 }

@@ -1,4 +1,5 @@
 import type { HostedPayment } from '@jabita/core/api/payments';
+import { useShell } from '../../hooks/use-shell';
 import { asFailure } from '../../store/api';
 import { openAttempt, useOpenAttemptMutation } from '../../store/payment-api';
 import { useAppDispatch } from '../../store/store';
@@ -13,10 +14,13 @@ interface Attempt {
 
 /** Only a tap opens an attempt, and never an address: Back and reload must not start another. */
 export function useStartPayment(): (orderId: string) => Promise<void> {
+  const { account } = useShell();
   const dispatch = useAppDispatch();
   const showHostedPage = useShowHostedPage();
   return async (orderId) => {
     const { data: page } = await dispatch(openAttempt(orderId, { fixedCacheKey: orderId }));
+    // A browser is about to leave the app, and would drop a write that is under way.
+    await account.saved();
     if (page) showHostedPage(orderId, page);
   };
 }

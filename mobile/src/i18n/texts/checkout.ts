@@ -4,7 +4,7 @@ export const checkout = bilingual(
   {
     recipient: {
       question: '¿Quién lo recibe?',
-      noneYet: 'Añade su nombre y su dirección en Cuba',
+      noneYet: 'Añade su dirección en Cuba',
       noneIn: 'Aún no tienes a nadie en %{province}',
       add: 'Añadir destinatario',
     },
@@ -25,14 +25,14 @@ export const checkout = bilingual(
     unanswered: {
       title: 'Estamos confirmando tu pedido',
       message:
-        'No nos llegó la respuesta a tu pedido de %{total}. Lo comprobamos en cuanto se pueda: no se repetirá, y aún no te cobramos nada.',
+        'No nos llegó la respuesta a tu pedido de %{total}. Lo comprobamos en cuanto se pueda: no se repetirá ni se cobrará dos veces.',
       check: 'Comprobar mi pedido',
     },
   },
   {
     recipient: {
       question: 'Who receives it?',
-      noneYet: 'Add their name and their address in Cuba',
+      noneYet: 'Add their address in Cuba',
       noneIn: 'You have nobody in %{province} yet',
       add: 'Add recipient',
     },
@@ -54,7 +54,7 @@ export const checkout = bilingual(
     unanswered: {
       title: 'We are confirming your order',
       message:
-        'The answer to your order of %{total} did not reach us. We will check as soon as we can: it will not be repeated, and you have not been charged.',
+        'The answer to your order of %{total} did not reach us. We will check as soon as we can: it will not be placed or charged twice.',
       check: 'Check my order',
     },
   },

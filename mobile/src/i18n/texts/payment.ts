@@ -38,7 +38,6 @@ export const payment = bilingual(
       number: 'Número de pedido',
       recipient: 'Para',
       window: 'Entrega prevista',
-      atLatest: 'A más tardar %{when}',
       afterPayment: {
         standard: 'De 24 a 72 horas después del pago',
         express: 'En las 24 horas después del pago',
@@ -85,7 +84,6 @@ export const payment = bilingual(
       number: 'Order number',
       recipient: 'For',
       window: 'Expected delivery',
-      atLatest: 'By %{when}',
       afterPayment: {
         standard: '24 to 72 hours after payment',
         express: 'Within 24 hours of payment',

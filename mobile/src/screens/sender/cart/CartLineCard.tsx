@@ -1,14 +1,13 @@
 import type { CartLine } from '@jabita/core/api/cart';
-import { LIMITS } from '@jabita/core/limits';
 import { priceIn } from '@jabita/core/pricing';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CartStepper } from '../../../components/catalog/CartStepper';
 import { LineProblemNotice } from '../../../components/catalog/LineProblemNotice';
 import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Column';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
-import { Stepper } from '../../../components/ui/Stepper';
 import { Text } from '../../../components/ui/Text';
 import { Thumbnail } from '../../../components/ui/Thumbnail';
 import { useWording } from '../../../i18n/wording';
@@ -18,13 +17,13 @@ import { useAppDispatch, useAppSelector } from '../../../store/store';
 import { layout } from '../../../theme/layout';
 import { space } from '../../../theme/tokens';
 
-export const CartLineCard = memo(function CartLineCard({ product, qty }: CartLine): ReactNode {
+export const CartLineCard = memo(function CartLineCard(line: CartLine): ReactNode {
+  const { product, qty } = line;
   const { t, money, nameOf } = useWording();
   const dispatch = useAppDispatch();
   const currency = useAppSelector(selectCurrency);
   const name = nameOf(product);
   const price = priceIn(currency, product);
-  const setQty = (wanted: number): unknown => dispatch(qtySet({ product, qty: wanted }));
 
   return (
     <Card style={styles.card}>
@@ -42,19 +41,19 @@ export const CartLineCard = memo(function CartLineCard({ product, qty }: CartLin
               icon="trash-outline"
               color="textMuted"
               label={t('cart.remove', { name })}
-              onPress={() => setQty(0)}
+              onPress={() => dispatch(qtySet({ product, qty: 0 }))}
               style={styles.remove}
             />
           </Row>
-          <Row spread wrap gap="xs">
-            <Text variant="section" color="link">
+          <Row wrap gap="xs" style={styles.bottom}>
+            <Text variant="section" color="link" style={styles.total}>
               {money(price * qty, currency)}
             </Text>
-            <Stepper name={name} value={qty} min={1} max={LIMITS.lineQty} onChange={setQty} />
+            <CartStepper line={line} min={1} />
           </Row>
         </Column>
       </Row>
-      <LineProblemNotice line={{ product, qty }} />
+      <LineProblemNotice line={line} />
     </Card>
   );
 });
@@ -62,6 +61,8 @@ export const CartLineCard = memo(function CartLineCard({ product, qty }: CartLin
 const styles = StyleSheet.create({
   card: { padding: space.md },
   top: { alignItems: 'flex-start' },
+  bottom: { justifyContent: 'flex-end' },
+  total: { flexGrow: 1 },
   // Away from the "+" below it.
   remove: { marginTop: -space.sm, marginBottom: space.sm },
 });

@@ -1,6 +1,7 @@
 import { lineProblem } from '@jabita/core/cart';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { SecondTapShield } from '../../../components/cart/SecondTapShield';
 import { TotalButton } from '../../../components/cart/TotalButton';
 import { Notice } from '../../../components/ui/Notice';
 import type { TextKey } from '../../../i18n/translate';
@@ -24,17 +25,18 @@ function selectObstacle(state: State): TextKey | undefined {
 
 export function PayFooter({ isSending, refusal, pay }: Placing): ReactNode {
   const { t } = useWording();
-  const obstacle = useAppSelector(selectObstacle);
+  const obstacleKey = useAppSelector(selectObstacle);
+  const obstacle = obstacleKey && t(obstacleKey);
   const isOnline = useAppSelector(selectIsOnline);
   const isCartSaved = useAppSelector(selectIsCartSaved);
 
   if (!isOnline) return <TotalButton disabled label={t('checkout.connectToPay')} />;
   return (
     <>
-      {refusal !== undefined && !obstacle && <Notice tone="danger" text={refusal} />}
+      {refusal !== undefined && refusal !== obstacle && <Notice tone="danger" text={refusal} />}
       <TotalButton
         label={t(isCartSaved ? 'checkout.pay' : 'checkout.savingCart')}
-        obstacle={obstacle && t(obstacle)}
+        obstacle={obstacle}
         disabled={obstacle !== undefined}
         busy={isSending || !isCartSaved}
         onPress={() => {
@@ -42,6 +44,7 @@ export function PayFooter({ isSending, refusal, pay }: Placing): ReactNode {
           pay();
         }}
       />
+      <SecondTapShield />
     </>
   );
 }

@@ -6,8 +6,8 @@ import { LinkCard } from '../../../components/ui/LinkCard';
 import { OptionSheet } from '../../../components/ui/OptionSheet';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useWording } from '../../../i18n/wording';
-import { selectProvinceId } from '../../../store/catalog';
-import { selectRecipient, selectRecipients } from '../../../store/checkout-purchase';
+import { selectProvinceId, selectRecipients } from '../../../store/catalog';
+import { selectRecipient } from '../../../store/checkout-purchase';
 import { chose } from '../../../store/choices';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
 

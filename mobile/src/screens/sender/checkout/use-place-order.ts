@@ -5,13 +5,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useStartPayment } from '../../../components/payment/use-payment-attempt';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useShell } from '../../../hooks/use-shell';
-import { useToast } from '../../../hooks/use-toast';
-import { useWording } from '../../../i18n/wording';
 import { selectUnanswered, type OrderRequest } from '../../../store/checkout';
 import { requestOrder, sendOrder } from '../../../store/checkout-order';
 import { selectIsOnline } from '../../../store/connection';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
-import { refusalText } from './refusal-text';
+import { useRefusal } from './use-refusal';
 
 const ASK_AGAIN_MS = 2 * SECOND;
 
@@ -25,38 +23,35 @@ export interface Placing {
 }
 
 export function usePlaceOrder(): Placing {
-  const wording = useWording();
-  const { say } = useToast();
   const { account } = useShell();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const startPayment = useStartPayment();
   const unanswered = useAppSelector(selectUnanswered);
   const [sending, setSending] = useState<'first' | 'again'>();
-  const [refusal, setRefusal] = useState<string>();
+  const refusal = useRefusal();
 
   async function send(request: OrderRequest, time: typeof sending): Promise<Order | undefined> {
     setSending(time);
-    setRefusal(undefined);
     await account.saved();
     const { data: order, error } = (await dispatch(sendOrder(request))) ?? {};
 
-    // Whoever went back meanwhile is still given the answer.
-    const isHere = navigation.isFocused();
-    if (error) (isHere ? setRefusal : say)(refusalText(wording, request.body, error));
-    if (!order) setSending(undefined);
-    else if (isHere) navigation.replace('Confirmation', { orderId: order.id });
-    else navigation.navigate('Confirmation', { orderId: order.id });
+    if (error) refusal.show(request.body, error);
+    if (order) confirm(order.id);
+    else setSending(undefined);
     return order;
+  }
+
+  // Whoever went back meanwhile is still led to their order.
+  function confirm(orderId: string): void {
+    if (navigation.isFocused()) navigation.replace('Confirmation', { orderId });
+    else navigation.navigate('Confirmation', { orderId });
   }
 
   async function pay(): Promise<void> {
     const request = dispatch(requestOrder());
     const order = request && (await send(request, 'first'));
-    if (!order || !usesGateway(order.paymentMethod)) return;
-    // A browser is about to leave the app.
-    await account.saved();
-    await startPayment(order.id);
+    if (order && usesGateway(order.paymentMethod)) await startPayment(order.id);
   }
 
   const askAgain = (): void => void (unanswered && send(unanswered, 'again'));
@@ -65,7 +60,7 @@ export function usePlaceOrder(): Placing {
   return {
     isSending: sending !== undefined,
     lost: sending === 'first' ? null : unanswered,
-    refusal,
+    refusal: sending ? undefined : refusal.text,
     pay: () => void pay(),
     askAgain,
   };

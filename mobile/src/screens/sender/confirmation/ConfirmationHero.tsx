@@ -1,20 +1,15 @@
 import { isUnpaid, type OrderStatus } from '@jabita/core/order-status';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { BackButton } from '../../../components/ui/BackButton';
+import { Column } from '../../../components/ui/Column';
 import { Hero } from '../../../components/ui/Hero';
-import { Icon, type IconName } from '../../../components/ui/Icon';
+import { IconTile } from '../../../components/ui/IconTile';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useWording } from '../../../i18n/wording';
-import { layout } from '../../../theme/layout';
 
-const ICONS = {
-  unpaid: 'time-outline',
-  paid: 'checkmark-circle',
-  cancelled: 'close-circle-outline',
-} satisfies Record<string, IconName>;
-
-function outcomeOf(status: OrderStatus): keyof typeof ICONS {
+function outcomeOf(status: OrderStatus): 'unpaid' | 'paid' | 'cancelled' {
   if (status === 'cancelled') return status;
   return isUnpaid(status) ? 'unpaid' : 'paid';
 }
@@ -22,6 +17,7 @@ function outcomeOf(status: OrderStatus): keyof typeof ICONS {
 export function ConfirmationHero({ status }: { status: OrderStatus }): ReactNode {
   const { t } = useWording();
   const outcome = outcomeOf(status);
+  const isPaid = outcome === 'paid';
   return (
     <Hero>
       <Row>
@@ -30,12 +26,14 @@ export function ConfirmationHero({ status }: { status: OrderStatus }): ReactNode
           {t('screens.Confirmation')}
         </Text>
       </Row>
-      <Row>
-        <Icon name={ICONS[outcome]} size="xl" color="onFill" />
-        <Text variant="title" color="onFill" role="heading" aria-live="polite" style={layout.fill}>
+      <Column gap="md" style={isPaid && styles.celebration}>
+        {isPaid && <IconTile large icon="checkmark" tone="success" />}
+        <Text variant="title" color="onFill" centered={isPaid} role="heading" aria-live="polite">
           {t(`payment.confirmation.${outcome}`)}
         </Text>
-      </Row>
+      </Column>
     </Hero>
   );
 }
+
+const styles = StyleSheet.create({ celebration: { alignItems: 'center' } });

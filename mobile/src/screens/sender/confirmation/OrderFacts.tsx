@@ -3,21 +3,24 @@ import { sumOf } from '@jabita/core/money';
 import { isClosed, isUnpaid } from '@jabita/core/order-status';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { arrivalOf } from '../../../components/orders/order-words';
 import { StatusPill } from '../../../components/orders/StatusPill';
 import { Card } from '../../../components/ui/Card';
 import { Divider } from '../../../components/ui/Divider';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
+import { useNow } from '../../../hooks/use-now';
 import { useWording } from '../../../i18n/wording';
 import { Fact } from './Fact';
 
 export function OrderFacts({ order }: { order: Order }): ReactNode {
-  const { t, money, whenInCuba } = useWording();
-  const { status, addressSnapshot: address, expectedBy } = order;
-  const arrival = expectedBy
-    ? t('payment.confirmation.atLatest', {
-        when: t('common.cubaTime', { when: whenInCuba(expectedBy) }),
-      })
+  const wording = useWording();
+  const { t, money } = wording;
+  const now = useNow();
+  const { status, addressSnapshot: address } = order;
+  const when = arrivalOf(wording, order, now);
+  const arrival = when
+    ? t('common.cubaTime', { when })
     : t(`payment.confirmation.afterPayment.${order.speed}`);
 
   return (

@@ -1,4 +1,5 @@
 import { isUnpaid } from '@jabita/core/order-status';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useOrderUntilPaid } from '../../../components/payment/use-order-until-paid';
@@ -16,6 +17,7 @@ export default function PaymentScreen({ route, navigation }: ScreenProps<'Paymen
   const { orderId } = route.params;
   const { t } = useWording();
   const { say } = useToast();
+  const isFocused = useIsFocused();
   const { page } = useLastAttempt(orderId);
   const { currentData: order } = useOrderUntilPaid(orderId);
   const [hasReturned, setHasReturned] = useState(false);
@@ -23,9 +25,10 @@ export default function PaymentScreen({ route, navigation }: ScreenProps<'Paymen
   const isOver = hasReturned || (order !== undefined && !isUnpaid(order.status));
 
   useEffect(() => {
+    if (!isFocused) return;
     if (!page) navigation.replace('Confirmation', { orderId });
     else if (isOver) navigation.goBack();
-  }, [page, isOver, navigation, orderId]);
+  }, [isFocused, page, isOver, navigation, orderId]);
 
   function openOutside(url: string): void {
     Linking.openURL(url).catch(() => say(t('payment.sheet.noApp')));

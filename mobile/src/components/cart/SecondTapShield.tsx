@@ -1,0 +1,14 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const DOUBLE_TAP_MS = 350;
+
+/** Covers its parent for a moment, so that a double tap misses what has just come under the thumb. */
+export function SecondTapShield(): ReactNode {
+  const [isUp, setIsUp] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsUp(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isUp && <View style={StyleSheet.absoluteFill} collapsable={false} />;
+}
