@@ -61,7 +61,7 @@ export function RoleNavigator({
     >
       <RoleStack screens={screens} startsAtWelcome={isNewcomer(account)} />
       {isSender && <OrderNews />}
-      <ToastHost />
+      <ToastHost navigation={container} />
     </NavigationContainer>
   );
 }

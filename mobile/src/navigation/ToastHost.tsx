@@ -1,27 +1,44 @@
 import { SECOND } from '@jabita/core/time';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { useCallback, useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { AccessibilityInfo, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
 import { Tappable } from '../components/ui/Tappable';
 import { Text } from '../components/ui/Text';
-import { useAppNavigation } from '../hooks/use-app-navigation';
 import { useWording } from '../i18n/wording';
 import { useAppDispatch, useAppSelector } from '../store/store';
 import { toastHidden } from '../store/toast';
 import { layout } from '../theme/layout';
 import { themedStyles } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
+import type { StackRoutes } from '../types/routes';
 
 const TIME_TO_NOTICE_MS = 2 * SECOND;
 const TIME_TO_TAP_MS = 5 * SECOND;
 const READING_MS_PER_LETTER = 70;
 
-export function ToastHost(): ReactNode {
+interface Props {
+  navigation: NavigationContainerRef<StackRoutes>;
+}
+
+/**
+ * Below the top bar, so that a toast covers neither Back nor a screen's main button. Tracking has
+ * the order's status there, and no such button, so its toasts go at the bottom.
+ */
+function useEdge(navigation: Props['navigation']): ViewStyle {
+  const { top, bottom } = useSafeAreaInsets();
+  const isTracking = useSyncExternalStore(
+    useCallback((onMove) => navigation.addListener('state', onMove), [navigation]),
+    () => navigation.isReady() && navigation.getCurrentRoute()?.name === 'Order',
+  );
+  return isTracking ? { bottom: bottom + size.bar } : { top: top + size.bar };
+}
+
+export function ToastHost({ navigation }: Props): ReactNode {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const edge = useEdge(navigation);
   const { failureText } = useWording();
-  const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const toast = useAppSelector((state) => state.toast);
   const { text = '', orderId, failure } = toast ?? {};
@@ -43,8 +60,7 @@ export function ToastHost(): ReactNode {
   }
 
   return (
-    // Below the top bar, so that it covers neither Back nor a screen's main button.
-    <View role="status" style={[styles.place, { top: top + size.bar }]}>
+    <View role="status" style={[styles.place, edge]}>
       {toast && (
         <Tappable onPress={open} style={styles.toast}>
           <Icon name={failure ? 'alert-circle' : 'information-circle'} color="page" />

@@ -1,4 +1,5 @@
 import type { Order } from '@jabita/core/api/orders';
+import { sumOf } from '@jabita/core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../i18n/wording';
@@ -7,13 +8,12 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Thumbnail } from '../ui/Thumbnail';
-import { productCountOf } from './order-words';
 
 const MOST_PICTURES = 4;
 
 /** An order's first pictures, its size and its total, with a chevron for where a tap leads. */
 export function OrderGlance({ order, chevron }: { order: Order; chevron: IconName }): ReactNode {
-  const wording = useWording();
+  const { t, money } = useWording();
   return (
     <Row>
       <Row wrap style={styles.pictures}>
@@ -23,9 +23,9 @@ export function OrderGlance({ order, chevron }: { order: Order; chevron: IconNam
       </Row>
       <View style={styles.amounts}>
         <Text variant="small" color="textMuted">
-          {productCountOf(wording, order)}
+          {t('order.products', { count: sumOf(order.items, (item) => item.qty) })}
         </Text>
-        <Text variant="section">{wording.money(order.totalCents, order.currency)}</Text>
+        <Text variant="section">{money(order.totalCents, order.currency)}</Text>
       </View>
       <Icon name={chevron} color="textMuted" />
     </Row>

@@ -1,6 +1,5 @@
 import type { Order } from '@jabita/core/api/orders';
 import { calendarDaysBetween, CUBA_ZONE, formatMoment } from '@jabita/core/dates';
-import { sumOf } from '@jabita/core/money';
 import { isFailedAttempt } from '@jabita/core/order-moves';
 import type { OrderStatus } from '@jabita/core/order-status';
 import { firstName } from '@jabita/core/text';
@@ -29,10 +28,6 @@ function dayAndTime(
 
 export function recipientNameOf({ addressSnapshot }: Order): string {
   return firstName(addressSnapshot?.fullName ?? '');
-}
-
-export function productCountOf({ t }: Wording, { items }: Order): string {
-  return t('order.products', { count: sumOf(items, (item) => item.qty) });
 }
 
 /** "En camino a casa de Caridad" */

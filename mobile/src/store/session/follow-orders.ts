@@ -53,7 +53,12 @@ export function followOrders(store: Store, { onUnauthorized, ...line }: Line): v
     },
   });
 
-  watch(store, selectIsOnline, (isOnline) => isOnline && socket.replace());
+  // RTK Query's flag, because it returns at a measured pace when the connection flickers.
+  watch(
+    store,
+    (state) => state.api.config.online,
+    (isOnline) => isOnline && socket.replace(),
+  );
   const returns = AppState.addEventListener('change', (to) => to === 'active' && socket.replace());
   const polls = setInterval(() => needsPolling(store.getState()) && lookAgain(), POLL_EVERY_MS);
   line.signal.addEventListener('abort', () => {

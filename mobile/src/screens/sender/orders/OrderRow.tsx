@@ -12,6 +12,7 @@ import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useWording } from '../../../i18n/wording';
+import { layout } from '../../../theme/layout';
 import { space } from '../../../theme/tokens';
 
 export const OrderRow = memo(function OrderRow({ order }: { order: Order }): ReactNode {
@@ -29,9 +30,14 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }): Rea
             <Text variant="section">{order.number}</Text>
             <StatusPill status={order.status} />
           </Row>
-          <Text color="textSoft">
-            {order.addressSnapshot?.fullName} · {day(order.createdAt)}
-          </Text>
+          <Row>
+            <Text color="textSoft" numberOfLines={1} style={layout.fill}>
+              {order.addressSnapshot?.fullName}
+            </Text>
+            <Text variant="small" color="textMuted">
+              {day(order.createdAt)}
+            </Text>
+          </Row>
         </Column>
         <OrderGlance order={order} chevron="chevron-forward" />
       </Tappable>

@@ -6,6 +6,7 @@ import { Signpost } from '../../../components/states/Signpost';
 import { Button } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
 import { TopBar } from '../../../components/ui/TopBar';
+import { useMoreAtEnd } from '../../../hooks/use-more-at-end';
 import { useWording } from '../../../i18n/wording';
 import { selectOrders } from '../../../store/orders';
 import { useOrdersInfiniteQuery } from '../../../store/orders-api';
@@ -18,7 +19,7 @@ export default function OrdersScreen({ navigation }: ScreenProps<'Orders'>): Rea
   const { t } = useWording();
   const query = useOrdersInfiniteQuery();
   const orders = useAppSelector(selectOrders);
-  const readMore = (): unknown => query.hasNextPage && query.fetchNextPage();
+  const onEndReached = useMoreAtEnd(query, orders.length);
 
   return (
     <Screen>
@@ -30,14 +31,15 @@ export default function OrdersScreen({ navigation }: ScreenProps<'Orders'>): Rea
             renderItem={({ item }) => <OrderRow order={item} />}
             contentContainerStyle={[pageContent, styles.tall]}
             refreshControl={<PullToRefresh query={query} />}
-            onEndReached={readMore}
+            onEndReached={onEndReached}
+            onEndReachedThreshold={1}
             ListFooterComponent={
               query.hasNextPage ? (
                 <Button
                   kind="quiet"
                   label={t('tracking.more')}
                   busy={query.isFetchingNextPage}
-                  onPress={readMore}
+                  onPress={() => void query.fetchNextPage()}
                 />
               ) : null
             }
