@@ -1,74 +1,46 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile, type ProcessEnvOptions } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
-import { createInterface } from 'node:readline';
+import { createServer, type AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
+
+type Command = [file: string, ...args: string[]];
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export const HOST = '127.0.0.1';
 // As `npm start` and `npm run admin` run them, but without reading .env.
-export const SERVER = [process.execPath, '--max-old-space-size=1024', 'backend/dist/main.js'];
-export const ADMIN = [process.execPath, 'backend/dist/admin.js'];
+export const SERVER: Command = [
+  process.execPath,
+  '--max-old-space-size=1024',
+  'backend/dist/main.js',
+];
+export const ADMIN: Command = [process.execPath, 'backend/dist/admin.js'];
 
-// Nothing else is inherited, so no setting of a real shop can reach a test's server.
-const { PATH, HOME, USER, PGPASSWORD } = process.env;
-const optionsFor = (variables, cwd = ROOT) => ({
-  cwd,
-  env: { PATH, HOME, USER, PGPASSWORD, npm_config_update_notifier: 'false', ...variables },
-});
+/** Nothing else is inherited, so no setting of a real shop can reach a test's server. */
+export function optionsFor(variables?: object, cwd = ROOT): ProcessEnvOptions {
+  const { PATH, HOME, USER, PGPASSWORD } = process.env;
+  return {
+    cwd,
+    env: { PATH, HOME, USER, PGPASSWORD, npm_config_update_notifier: 'false', ...variables },
+  };
+}
 
-export async function freePort() {
+export async function freePort(): Promise<number> {
   const probe = createServer().listen(0, HOST);
   await once(probe, 'listening');
-  const { port } = probe.address();
+  const { port } = probe.address() as AddressInfo;
   await once(probe.close(), 'close');
   return port;
 }
 
-/** Gives `{code, stdout, stderr}`, also when the command fails. */
-export function runToEnd([file, ...args], variables, cwd) {
+/** Resolves also when the command fails. */
+export function runToEnd(
+  [file, ...args]: Command,
+  variables?: object,
+  cwd?: string,
+): Promise<{ code: unknown; stdout: string; stderr: string }> {
   return new Promise((resolve) => {
     execFile(file, args, optionsFor(variables, cwd), (error, stdout, stderr) =>
       resolve({ code: error ? (error.code ?? error.signal) : 0, stdout, stderr }),
     );
   });
-}
-
-/** Resolves once the server serves and runs jobs. `log` holds its log, an object a line. */
-export async function spawnServer(variables, [file, ...args] = SERVER) {
-  const child = spawn(file, args, optionsFor(variables));
-  const exited = once(child, 'close').then(([code, signal]) => code ?? signal);
-  const leaveNoOrphan = () => child.kill();
-  process.once('exit', leaveNoOrphan);
-  child.once('exit', () => process.off('exit', leaveNoOrphan));
-  const log = [];
-  let errors = '';
-  child.stderr.on('data', (text) => (errors += text));
-
-  const { pid } = await new Promise((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => {
-      log.push(JSON.parse(line));
-      if (log.at(-1).msg === 'started') resolve(log.at(-1));
-    });
-    exited.then((code) =>
-      reject(new Error(`Exited with ${code}: ${errors}${JSON.stringify(log)}`)),
-    );
-  });
-  const isRunning = () => child.exitCode === null && child.signalCode === null;
-
-  return {
-    url: `http://${HOST}:${variables.PORT}`,
-    pid,
-    log,
-    isRunning,
-    /** Gives the exit code. */
-    stop(signal = 'SIGTERM') {
-      child.kill(signal);
-      return exited;
-    },
-    close() {
-      if (isRunning()) process.kill(pid, 'SIGKILL');
-      return exited;
-    },
-  };
 }

@@ -6,7 +6,8 @@ import { startServices } from '@jabita/dev/services';
 import { signInOverHttp } from '@jabita/dev/sign-in';
 import { openCounter } from './counter';
 import { startDatabaseLink } from './database-link';
-import { ADMIN, freePort, HOST, runToEnd, spawnServer } from './processes';
+import { ADMIN, freePort, HOST, runToEnd } from './processes';
+import { spawnServer } from './spawn-server';
 
 export const SMALL_CATALOG = 'test/shop/small-catalog';
 

@@ -5,6 +5,13 @@ import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { Api } from './api';
 import { ApiError, tooLarge } from './api-error';
 
+declare module 'fastify' {
+  interface FastifyReply {
+    /** The code of the error that it carries. */
+    refusal?: string;
+  }
+}
+
 export function sendRefusal(reply: FastifyReply, refusal: ApiError): FastifyReply {
   reply.refusal = refusal.code;
   return reply.code(refusal.status).type('application/json').send(JSON.stringify(refusal.body));

@@ -1,12 +1,5 @@
 import type { Api } from './api';
 
-declare module 'fastify' {
-  interface FastifyReply {
-    /** The code of the error that it carries. */
-    refusal?: string;
-  }
-}
-
 /** One line a request, under the id that its answer carries in `X-Request-Id`. */
 export function logRequests(app: Api): void {
   app.decorateReply('refusal');
