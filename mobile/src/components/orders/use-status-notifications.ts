@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useAppNavigation } from '../../hooks/use-app-navigation';
 import { useAllowedNotifier } from '../../hooks/use-allowed-notifier';
+import { useAppNavigation } from '../../hooks/use-app-navigation';
 import { useShell } from '../../hooks/use-shell';
 import { useWording } from '../../i18n/wording';
 import { notifications } from '../../services/notifications';
