@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import type { ColorName } from '../../theme/colors';
+import { Icons } from '../../theme/fonts';
 import { useColors } from '../../theme/theme';
 import { iconSize } from '../../theme/tokens';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Icons.glyphMap;
 
 interface Props {
   name: IconName;
@@ -14,5 +14,5 @@ interface Props {
 
 /** Only decoration: whatever holds it carries the label. */
 export function Icon({ name, size = 'md', color = 'textSoft' }: Props): ReactNode {
-  return <Ionicons name={name} size={iconSize[size]} color={useColors()[color]} aria-hidden />;
+  return <Icons name={name} size={iconSize[size]} color={useColors()[color]} aria-hidden />;
 }
