@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useShell } from '../hooks/use-shell';
 import { useWording } from '../i18n/wording';
-import WelcomeScreen from '../screens/auth/WelcomeScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import type { StackRoutes } from '../types/routes';
 import { RoleTabs } from './RoleTabs';
 import { pushedOf, type ScreenMap } from './screen-map';

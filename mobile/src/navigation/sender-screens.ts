@@ -1,5 +1,5 @@
 import { appPaths } from '@jabita/core/links';
-import { lazyScreen } from './lazy-screen';
+import { formScreen, shopScreen } from './lazy-screen';
 import type { ScreenMap } from './screen-map';
 import { ACCOUNT_TAB, SETTINGS } from './shared-screens';
 
@@ -8,69 +8,69 @@ export const SENDER_SCREENS: ScreenMap = {
     Home: {
       path: '',
       icons: ['home-outline', 'home'],
-      screen: lazyScreen(() => import('../screens/sender/home/HomeScreen')),
+      screen: shopScreen((all) => all.HomeScreen),
       openToVisitors: true,
     },
     Favorites: {
       path: 'favorites',
       icons: ['heart-outline', 'heart'],
-      screen: lazyScreen(() => import('../screens/sender/favorites/FavoritesScreen')),
+      screen: shopScreen((all) => all.FavoritesScreen),
     },
     Cart: {
       path: 'cart',
       icons: ['cart-outline', 'cart'],
-      screen: lazyScreen(() => import('../screens/sender/cart/CartScreen')),
+      screen: shopScreen((all) => all.CartScreen),
       openToVisitors: true,
     },
     Orders: {
       path: 'orders',
       icons: ['receipt-outline', 'receipt'],
-      screen: lazyScreen(() => import('../screens/sender/orders/OrdersScreen')),
+      screen: shopScreen((all) => all.OrdersScreen),
     },
     Account: ACCOUNT_TAB,
   },
   pushed: {
     Category: {
       path: 'shop/:categoryId?',
-      screen: lazyScreen(() => import('../screens/sender/category/CategoryScreen')),
+      screen: shopScreen((all) => all.CategoryScreen),
       openToVisitors: true,
     },
     Product: {
       path: 'products/:productId',
-      screen: lazyScreen(() => import('../screens/sender/product/ProductScreen')),
+      screen: shopScreen((all) => all.ProductScreen),
       openToVisitors: true,
     },
     Checkout: {
       path: 'checkout',
-      screen: lazyScreen(() => import('../screens/sender/checkout/CheckoutScreen')),
+      screen: shopScreen((all) => all.CheckoutScreen),
     },
     Payment: {
       path: 'orders/:orderId/pay',
-      screen: lazyScreen(() => import('../screens/sender/payment/PaymentScreen')),
+      screen: shopScreen((all) => all.PaymentScreen),
     },
     Confirmation: {
       path: appPaths.confirmation(':orderId'),
-      screen: lazyScreen(() => import('../screens/sender/confirmation/ConfirmationScreen')),
+      screen: shopScreen((all) => all.ConfirmationScreen),
     },
     Order: {
       path: appPaths.order(':orderId'),
-      screen: lazyScreen(() => import('../screens/sender/order/OrderScreen')),
+      screen: shopScreen((all) => all.OrderScreen),
     },
     Recipients: {
       path: 'recipients',
-      screen: lazyScreen(() => import('../screens/sender/recipients/RecipientsScreen')),
+      screen: shopScreen((all) => all.RecipientsScreen),
     },
     RecipientForm: {
       path: 'recipient/:recipientId?',
-      screen: lazyScreen(() => import('../screens/sender/recipients/RecipientFormScreen')),
+      screen: formScreen((all) => all.RecipientFormScreen),
     },
     Rewards: {
       path: 'rewards',
-      screen: lazyScreen(() => import('../screens/sender/rewards/RewardsScreen')),
+      screen: shopScreen((all) => all.RewardsScreen),
     },
     Support: {
       path: 'support',
-      screen: lazyScreen(() => import('../screens/sender/support/SupportScreen')),
+      screen: formScreen((all) => all.SupportScreen),
       openToVisitors: true,
     },
     Settings: SETTINGS,

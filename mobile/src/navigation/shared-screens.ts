@@ -1,15 +1,15 @@
-import { lazyScreen } from './lazy-screen';
+import { shopScreen } from './lazy-screen';
 import type { Destination, Tab } from './screen-map';
 
 export const ACCOUNT_TAB: Tab<'Account'> = {
   path: 'account',
   icons: ['person-outline', 'person'],
-  screen: lazyScreen(() => import('../screens/account/AccountScreen')),
+  screen: shopScreen((all) => all.AccountScreen),
   openToVisitors: true,
 };
 
 export const SETTINGS: Destination<'Settings'> = {
   path: 'settings',
-  screen: lazyScreen(() => import('../screens/account/settings/SettingsScreen')),
+  screen: shopScreen((all) => all.SettingsScreen),
   openToVisitors: true,
 };

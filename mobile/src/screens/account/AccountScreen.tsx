@@ -13,7 +13,7 @@ import { AccountHero } from './AccountHero';
 import { NameCard } from './NameCard';
 import { SenderLinks } from './SenderLinks';
 
-export default function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode {
+export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode {
   const { t } = useWording();
   const profile = useAppSelector(selectProfile);
   const isStaff = profile?.role === 'staff';

@@ -17,7 +17,7 @@ import { useSignIn } from './use-sign-in';
 import { WelcomeHero } from './WelcomeHero';
 import { WelcomeLinks } from './WelcomeLinks';
 
-export default function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): ReactNode {
+export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useWording();
   const dispatch = useAppDispatch();
   const referral = useReferralCode();

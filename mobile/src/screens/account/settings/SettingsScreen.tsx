@@ -12,7 +12,7 @@ import { NotificationsCard } from './NotificationsCard';
 import { PreferenceCards } from './PreferenceCards';
 import { SignOut } from './SignOut';
 
-export default function SettingsScreen(): ReactNode {
+export function SettingsScreen(): ReactNode {
   const { t } = useWording();
   const openLegalPage = useOpenLegalPage();
   const profile = useAppSelector(selectProfile);

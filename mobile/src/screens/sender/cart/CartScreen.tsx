@@ -17,7 +17,7 @@ import { CartFooter } from './CartFooter';
 import { CartList } from './CartList';
 import { Destination } from './Destination';
 
-export default function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactNode {
+export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactNode {
   const { t } = useWording();
   const { isSignedIn } = useShell().account;
   const catalog = useCatalogQuery();

@@ -14,7 +14,7 @@ import { CategoryProducts } from './CategoryProducts';
 import type { Sort } from './sort-products';
 import { SortButton } from './SortButton';
 
-export default function CategoryScreen({ route, navigation }: ScreenProps<'Category'>): ReactNode {
+export function CategoryScreen({ route, navigation }: ScreenProps<'Category'>): ReactNode {
   const { t, nameOf } = useWording();
   const query = useCatalogQuery();
   const [sort, setSort] = useState<Sort>('cheapest');

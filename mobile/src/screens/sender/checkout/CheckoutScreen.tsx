@@ -17,7 +17,7 @@ import { CheckoutForm } from './CheckoutForm';
 import { PayFooter } from './PayFooter';
 import { usePlaceOrder } from './use-place-order';
 
-export default function CheckoutScreen(): ReactNode {
+export function CheckoutScreen(): ReactNode {
   const { t } = useWording();
   const query = together([
     useCatalogQuery(),

@@ -12,10 +12,7 @@ import type { ScreenProps } from '../../../types/routes';
 import { ConfirmationHero } from './ConfirmationHero';
 import { OrderFacts } from './OrderFacts';
 
-export default function ConfirmationScreen({
-  route,
-  navigation,
-}: ScreenProps<'Confirmation'>): ReactNode {
+export function ConfirmationScreen({ route, navigation }: ScreenProps<'Confirmation'>): ReactNode {
   const { orderId } = route.params;
   const { t } = useWording();
   const query = useOrderUntilPaid(orderId);

@@ -10,7 +10,7 @@ import { useFavoritesQuery } from '../../../store/cart-api';
 import { useCatalogQuery } from '../../../store/catalog-api';
 import { useAppSelector } from '../../../store/store';
 
-export default function FavoritesScreen(): ReactNode {
+export function FavoritesScreen(): ReactNode {
   const { t } = useWording();
   const saved = useFavoritesQuery();
   const catalog = useCatalogQuery();

@@ -6,7 +6,7 @@ import { useCatalogQuery } from '../../../store/catalog-api';
 import { Greeting } from './Greeting';
 import { Storefront } from './Storefront';
 
-export default function HomeScreen(): ReactNode {
+export function HomeScreen(): ReactNode {
   const query = useCatalogQuery();
   return (
     <Screen>

@@ -15,7 +15,7 @@ import { PushOffer } from './PushOffer';
 import { TimelineCard } from './TimelineCard';
 import { useTrackedOrder } from './use-tracked-order';
 
-export default function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
+export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
   const { t } = useWording();
   const query = useTrackedOrder(route.params.orderId);
 

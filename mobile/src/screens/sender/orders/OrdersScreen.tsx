@@ -15,7 +15,7 @@ import { pageContent } from '../../../theme/layout';
 import type { ScreenProps } from '../../../types/routes';
 import { OrderRow } from './OrderRow';
 
-export default function OrdersScreen({ navigation }: ScreenProps<'Orders'>): ReactNode {
+export function OrdersScreen({ navigation }: ScreenProps<'Orders'>): ReactNode {
   const { t } = useWording();
   const query = useOrdersInfiniteQuery();
   const orders = useAppSelector(selectOrders);

@@ -13,7 +13,7 @@ import type { ScreenProps } from '../../../types/routes';
 import { HostedPage } from './HostedPage';
 
 /** The gateway's page on a phone. However it ends, the screen beneath tells what became of the order. */
-export default function PaymentScreen({ route, navigation }: ScreenProps<'Payment'>): ReactNode {
+export function PaymentScreen({ route, navigation }: ScreenProps<'Payment'>): ReactNode {
   const { orderId } = route.params;
   const { t } = useWording();
   const { say } = useToast();

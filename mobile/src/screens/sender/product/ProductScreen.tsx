@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../../types/routes';
 import { ProductFooter } from './ProductFooter';
 import { ProductPage } from './ProductPage';
 
-export default function ProductScreen({ route }: ScreenProps<'Product'>): ReactNode {
+export function ProductScreen({ route }: ScreenProps<'Product'>): ReactNode {
   const { t } = useWording();
   const query = useCatalogQuery();
   const product = useAppSelector((state) => selectProductsById(state)?.get(route.params.productId));

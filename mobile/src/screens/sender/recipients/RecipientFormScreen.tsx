@@ -8,7 +8,7 @@ import { useRecipientsQuery } from '../../../store/recipients-api';
 import type { ScreenProps } from '../../../types/routes';
 import { RecipientForm } from './RecipientForm';
 
-export default function RecipientFormScreen({
+export function RecipientFormScreen({
   route,
   navigation,
 }: ScreenProps<'RecipientForm'>): ReactNode {

@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../../types/routes';
 import { RecipientCard } from './RecipientCard';
 import { RemovalDialog } from './RemovalDialog';
 
-export default function RecipientsScreen({ navigation }: ScreenProps<'Recipients'>): ReactNode {
+export function RecipientsScreen({ navigation }: ScreenProps<'Recipients'>): ReactNode {
   const { t } = useWording();
   const query = useRecipientsQuery();
   // The recipient outlasts the question, so that the dialog keeps its title while it fades.

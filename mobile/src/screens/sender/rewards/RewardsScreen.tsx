@@ -22,7 +22,7 @@ import { PagedSection } from './PagedSection';
 
 const CENTS_PER_POINT_EARNED = 100;
 
-export default function RewardsScreen(): ReactNode {
+export function RewardsScreen(): ReactNode {
   const { t, money } = useWording();
   const balance = { ...useProfileQuery(), currentData: useAppSelector(selectProfile) };
   const friends = useFriendsInfiniteQuery();

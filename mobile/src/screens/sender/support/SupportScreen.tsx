@@ -6,7 +6,7 @@ import { useWording } from '../../../i18n/wording';
 import type { ScreenProps } from '../../../types/routes';
 import { ContactOptions } from './ContactOptions';
 
-export default function SupportScreen({ route, navigation }: ScreenProps<'Support'>): ReactNode {
+export function SupportScreen({ route, navigation }: ScreenProps<'Support'>): ReactNode {
   const { t } = useWording();
   const [replyAddress, setReplyAddress] = useState<string>();
   return (
