@@ -11,12 +11,7 @@ import { watch } from './watch';
 const PROBE_EVERY_MS = 3 * SECOND;
 
 /** Notices when the API goes and comes back, and when the app does, and refetches on each return. */
-export function followConnection(
-  store: Store,
-  http: Http,
-  apiUrl: string,
-  signal: AbortSignal,
-): void {
+export function followConnection(store: Store, http: Http, signal: AbortSignal): void {
   const probe = (): void => void http({ url: '/health' });
   const probes = setInterval(() => selectIsOnline(store.getState()) || probe(), PROBE_EVERY_MS);
   watch(store, selectIsLive, (isLive) => isLive || probe());
@@ -27,7 +22,7 @@ export function followConnection(
       // One route that fails while the others answer would otherwise refetch without pause.
       const refetch = paced(() => dispatch(onOnline()), PROBE_EVERY_MS);
       watch(store, selectIsOnline, (isOnline) => (isOnline ? refetch() : dispatch(onOffline())));
-      const stopHints = onNetworkHint(apiUrl, probe);
+      const stopHints = onNetworkHint(probe);
       const visibility = AppState.addEventListener('change', (state) =>
         dispatch(state === 'active' ? onFocus() : onFocusLost()),
       );

@@ -47,7 +47,7 @@ export async function openAccount(
     'abort',
     store.subscribe(() => savedState.save(store.getState())),
   );
-  followConnection(store, http, apiUrl, signal);
+  followConnection(store, http, signal);
 
   if (credentials) {
     // Nearly every screen shows something of these, so they stay subscribed.
