@@ -32,6 +32,19 @@ test.each([
   expect(namesFor(typed)[0]).toMatch(first);
 });
 
+test.each([
+  ['poyo', 'pollo'],
+  ['uevos', 'huevos'],
+  ['asucar', 'azúcar'],
+  ['javón', 'jabón'],
+  ['seboya', 'cebolla'],
+  ['keso', 'queso'],
+  ['aseite de jirasol', 'aceite de girasol'],
+])('%j, spelt by ear, finds just what %j does', (byEar, right) => {
+  expect(namesFor(byEar)).not.toEqual([]);
+  expect(namesFor(byEar)).toEqual(namesFor(right));
+});
+
 test('a keyword finds products that do not have it in their name', () => {
   expect(namesFor('puerco')).toEqual(
     expect.arrayContaining(['Bistec de cerdo', 'Chuletas de cerdo', 'Lomo de cerdo']),

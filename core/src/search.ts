@@ -1,4 +1,4 @@
-import MiniSearch from 'minisearch';
+import MiniSearch, { type SearchOptions } from 'minisearch';
 import { fold } from './text';
 
 export interface Searchable {
@@ -8,9 +8,17 @@ export interface Searchable {
   keywords: string[];
 }
 
-const CHUNK = 40;
+const CHUNK = 20;
 const LINKING_WORDS = new Set('de del en con para y el la of in with for and the'.split(' '));
 const PLURAL_ENDING = /(?<=[a-z]{3})e?s\b/g;
+const SOUND_ALIKES: [letters: RegExp, as: string][] = [
+  [/z|c(?=[ei])/g, 's'],
+  [/qu|c(?!h)/g, 'k'],
+  [/(?<!c)h/g, ''],
+  [/g(?=[ei])/g, 'j'],
+  [/ll/g, 'y'],
+  [/v/g, 'b'],
+];
 
 /** "Leche de polvo" must find "Leche en polvo", but a lone "de" may be the start of "detergente". */
 function wordsOf(typed: string): string {
@@ -24,22 +32,49 @@ function slipsAllowedIn({ length }: string): number {
   return length < 6 ? 1 : 2;
 }
 
-/** Finds by name, in either language, or by keyword. Forgives accents, case and small slips. */
-export class SearchIndex<Item extends Searchable> {
+/** The same for every spelling that sounds alike in Cuban Spanish: "huevo" and "uebo". */
+function soundOf(text: string): string {
+  return SOUND_ALIKES.reduce((sound, [letters, as]) => sound.replace(letters, as), fold(text));
+}
+
+/** Compares words as `simplify` gives them. */
+class WordIndex<Item extends Searchable> {
   private readonly indexed = new Map<string, { item: Item; names: string[] }>();
+  private readonly index: MiniSearch<Item>;
+
+  constructor(private readonly simplify: (text: string) => string) {
+    this.index = new MiniSearch({
+      fields: ['nameEs', 'nameEn', 'keywords'],
+      processTerm: simplify,
+      searchOptions: {
+        prefix: true,
+        combineWith: 'AND',
+        boost: { nameEs: 4, nameEn: 4 },
+        // Whoever types "leche" wants "Leche entera" before "Dulce de leche".
+        boostDocument: (id: string, word) =>
+          this.indexed.get(id)?.names.some((name) => name.startsWith(word)) ? 2 : 1,
+      },
+    });
+  }
+
+  add(item: Item): void {
+    this.index.add(item);
+    this.indexed.set(item.id, { item, names: [item.nameEs, item.nameEn].map(this.simplify) });
+  }
+
+  /** Undefined when nothing matches. */
+  find(words: string, options?: SearchOptions): Item[] | undefined {
+    const found = this.index.search(words, options);
+    if (found.length === 0) return undefined;
+    return found.flatMap(({ id }) => this.indexed.get(id as string)?.item ?? []);
+  }
+}
+
+/** Finds by name, in either language, or by keyword. Forgives accents, spelling by ear and slips. */
+export class SearchIndex<Item extends Searchable> {
+  private readonly bySpelling = new WordIndex<Item>(fold);
+  private readonly bySound = new WordIndex<Item>(soundOf);
   private readonly waiting: Item[];
-  private readonly index = new MiniSearch<Item>({
-    fields: ['nameEs', 'nameEn', 'keywords'],
-    processTerm: fold,
-    searchOptions: {
-      prefix: true,
-      combineWith: 'AND',
-      boost: { nameEs: 4, nameEn: 4 },
-      // Whoever types "leche" wants "Leche entera" before "Dulce de leche".
-      boostDocument: (id: string, word) =>
-        this.indexed.get(id)?.names.some((name) => name.startsWith(word)) ? 2 : 1,
-    },
-  });
 
   constructor(items: readonly Item[]) {
     this.waiting = [...items];
@@ -48,8 +83,8 @@ export class SearchIndex<Item extends Searchable> {
   /** Indexes few enough items to go unnoticed between two frames. True while more are left. */
   prepareSome(): boolean {
     for (const item of this.waiting.splice(0, CHUNK)) {
-      this.index.add(item);
-      this.indexed.set(item.id, { item, names: [item.nameEs, item.nameEn].map(fold) });
+      this.bySpelling.add(item);
+      this.bySound.add(item);
     }
     return this.waiting.length > 0;
   }
@@ -58,9 +93,11 @@ export class SearchIndex<Item extends Searchable> {
   find(typed: string): Item[] {
     while (this.prepareSome());
     const words = wordsOf(typed);
-    const matches = this.index.search(words);
-    const found =
-      matches.length > 0 ? matches : this.index.search(words, { fuzzy: slipsAllowedIn });
-    return found.flatMap(({ id }) => this.indexed.get(id as string)?.item ?? []);
+    return (
+      this.bySpelling.find(words) ??
+      this.bySound.find(words) ??
+      this.bySpelling.find(words, { fuzzy: slipsAllowedIn }) ??
+      []
+    );
   }
 }
