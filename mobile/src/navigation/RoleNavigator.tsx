@@ -4,6 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { OrderNews } from '../components/orders/OrderNews';
 import { useShell } from '../hooks/use-shell';
@@ -21,7 +22,7 @@ import { ToastHost } from './ToastHost';
 import type { Whereabouts } from './whereabouts';
 
 // Off by default on the web, where a tab that was left would stay within a screen reader's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 function isNewcomer({ isSignedIn, store }: Account): boolean {
   return !isSignedIn && !store.getState().choices.isBrowsing;
