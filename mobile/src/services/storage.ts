@@ -12,5 +12,9 @@ export const storage: Storage = {
   keys: async () => (await opened()).indexer.strings.getKeys(),
   read: async (key) => (await opened()).getString(key) ?? undefined,
   write: async (key, text) => void (await opened()).setString(key, text),
-  remove: async (keys) => void (await opened()).removeItems(keys),
+  async remove(keys) {
+    const mmkv = await opened();
+    // On Android, `removeItems` leaves the keys in the index for good.
+    for (const key of keys) mmkv.removeItem(key);
+  },
 };
