@@ -5,13 +5,20 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { PickedFile } from '../types/picked-file';
 
 const LONGEST_SIDE = 1600;
 const QUALITY = 0.8;
 const MAY_BE_TRANSPARENT = ['image/png', 'image/webp'];
+const ANDROID_10 = 29;
 
 export type PhotoSource = 'camera' | 'library';
+
+/** Before Android 10 the camera also needs a storage permission, which the app does without. */
+export function canPickFrom(source: PhotoSource): boolean {
+  return source === 'library' || Platform.OS !== 'android' || Platform.Version >= ANDROID_10;
+}
 
 /** Neither, when the person backed out. A problem's words are `staffOrders.photoProblem.*`. */
 interface PhotoChoice {

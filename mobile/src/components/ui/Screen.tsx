@@ -16,7 +16,12 @@ export function Screen({ footer, children }: Props): ReactNode {
   const styles = useStyles();
   const paddingBottom = useBottomInset();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the room left for that is not needed twice.
+      keyboardVerticalOffset={-paddingBottom}
+      style={styles.screen}
+    >
       <View style={layout.fill}>{children}</View>
       <View style={[Boolean(footer) && styles.footer, { paddingBottom }]}>
         {Boolean(footer) && <View style={[layout.column, styles.actions]}>{footer}</View>}

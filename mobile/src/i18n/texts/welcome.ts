@@ -12,6 +12,7 @@ export const welcome = bilingual(
     signIn: 'Entrar o crear cuenta',
     windowBlocked:
       'No pudimos abrir la página para entrar. Permite las ventanas emergentes y prueba otra vez.',
+    noBrowser: 'No pudimos abrir la página para entrar. Revisa que tu teléfono tenga un navegador.',
     browse: 'Ver el catálogo primero',
     neededTitle: 'Entra para ver esto',
     neededMessage: 'Con tu cuenta guardas tus favoritos, tus direcciones y tus pedidos.',
@@ -26,6 +27,7 @@ export const welcome = bilingual(
     referralUnknown: 'We do not know that code. Check it or clear it.',
     signIn: 'Sign in or create account',
     windowBlocked: 'We could not open the sign-in page. Allow pop-ups and try again.',
+    noBrowser: 'We could not open the sign-in page. Check that your phone has a browser.',
     browse: 'See the catalog first',
     neededTitle: 'Sign in to see this',
     neededMessage: 'Your account keeps your favourites, addresses and orders.',

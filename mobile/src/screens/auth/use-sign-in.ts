@@ -1,6 +1,7 @@
 import { AUTH_CLIENT_ID } from '@jabita/core/links';
 import { useAuthRequest } from 'expo-auth-session';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { SIGN_IN_REDIRECT } from '../../config/addresses';
 import { useShell } from '../../hooks/use-shell';
 import type { TextKey } from '../../i18n/translate';
@@ -40,7 +41,7 @@ export function useSignIn(): SignIn {
     if (!isOnline) return 'errors.offline';
     // The page keeps no cookie, and without this iOS asks for leave to share them.
     const result = await prompt({ preferEphemeralSession: true }).catch(() => null);
-    if (!result) return 'welcome.windowBlocked';
+    if (!result) return Platform.OS === 'web' ? 'welcome.windowBlocked' : 'welcome.noBrowser';
     if (result.type === 'error') return 'errors.invalid_grant';
     if (result.type !== 'success') return undefined;
 

@@ -6,7 +6,7 @@ import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { useWording } from '../../../i18n/wording';
-import { pickPhoto, type PhotoSource } from '../../../services/pick-photo';
+import { canPickFrom, pickPhoto, type PhotoSource } from '../../../services/pick-photo';
 import { PictureTile } from './PictureTile';
 import type { Pictures } from './use-pictures';
 
@@ -47,7 +47,7 @@ export function PicturesCard({ pictures, disabled }: Props): ReactNode {
         <Notice tone="info" icon="images" text={t('errors.too_many_images')} />
       ) : (
         <Row wrap>
-          {(['library', 'camera'] as const).map((source) => (
+          {(['library', 'camera'] as const).filter(canPickFrom).map((source) => (
             <Button
               key={source}
               kind="secondary"

@@ -1,5 +1,6 @@
 import type { Order } from '@jabita/core/api/orders';
 import { useCallback, useState } from 'react';
+import { useAndroidBack } from '../../../hooks/use-android-back';
 
 export interface Selection {
   isOn: boolean;
@@ -15,6 +16,7 @@ export interface Selection {
 export function useSelection(viewKey: string): Selection {
   const [isOn, setIsOn] = useState(false);
   const [chosen, choose] = useState<Order[]>([]);
+  useAndroidBack(isOn, () => setIsOn(false));
 
   const scope = `${isOn} ${viewKey}`;
   const [lastScope, setLastScope] = useState(scope);

@@ -6,7 +6,7 @@ import { IconButton } from '../../../../components/ui/IconButton';
 import { Notice } from '../../../../components/ui/Notice';
 import { Row } from '../../../../components/ui/Row';
 import { useWording } from '../../../../i18n/wording';
-import { pickPhoto, type PhotoSource } from '../../../../services/pick-photo';
+import { canPickFrom, pickPhoto, type PhotoSource } from '../../../../services/pick-photo';
 import { themedStyles } from '../../../../theme/theme';
 import { radius, space } from '../../../../theme/tokens';
 import type { PickedFile } from '../../../../types/picked-file';
@@ -59,7 +59,7 @@ export function PhotoField({ photo, onChange, onBusy }: Props): ReactNode {
   return (
     <>
       <Row wrap>
-        {SOURCES.map(({ source, icon }) => (
+        {SOURCES.filter(({ source }) => canPickFrom(source)).map(({ source, icon }) => (
           <Button
             key={source}
             kind="secondary"
