@@ -40,7 +40,7 @@ export function RoleNavigator({
   const isSender = useAppSelector((state) => selectProfile(state)?.role === 'sender');
   const { page } = useColors();
   const container = useNavigationContainerRef<StackRoutes>();
-  const linking = useMemo(() => linkingFor(screens, () => isNewcomer(account)), [screens, account]);
+  const linking = useMemo(() => linkingFor(screens, account.isSignedIn, () => isNewcomer(account)), [screens, account]);
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page],

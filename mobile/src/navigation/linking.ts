@@ -11,6 +11,7 @@ function pathsOf(destinations: [string, { path: string }][]): Record<string, str
 /** `isNewcomer` says whether the app's bare address should open Welcome rather than Home. */
 export function linkingFor(
   screens: ScreenMap,
+  isSignedIn: boolean,
   isNewcomer: () => boolean,
 ): LinkingOptions<StackRoutes> {
   return {
@@ -29,6 +30,7 @@ export function linkingFor(
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
       const welcome = state?.routes.find((route) => route.name === 'Welcome');
+      if (welcome && isSignedIn) return undefined;
       const isBare = /^\/*(\?|$)/.test(path.replace(BASE_PATH, ''));
       // Alone, so that the shop does not load behind it.
       return welcome || (isBare && isNewcomer())
