@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 
+const TYPING_PAUSE_MS = 250;
+
 /** The value, once it has held still for that long. */
-export function useDebounced<Value>(value: Value, delayMs: number): Value {
+export function useDebounced<Value>(value: Value, delayMs = TYPING_PAUSE_MS): Value {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(value), delayMs);

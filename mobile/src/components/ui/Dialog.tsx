@@ -6,6 +6,7 @@ import { radius, size, space } from '../../theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { Overlay } from './Overlay';
 import type { SheetProps } from './Sheet';
+import { ShieldedButton } from './ShieldedButton';
 import { Text } from './Text';
 
 interface Props extends SheetProps {
@@ -29,6 +30,8 @@ export function Dialog({
   return (
     <Overlay label={title} visible={visible} onClose={onClose} placement="center">
       <ScrollView
+        // It takes the first focus, so that a second Enter confirms nothing.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         style={styles.dialog}
         contentContainerStyle={styles.content}
@@ -38,7 +41,7 @@ export function Dialog({
         </Text>
         {message !== undefined && <Text color="textSoft">{message}</Text>}
         {children}
-        <Button {...confirm} />
+        <ShieldedButton {...confirm} />
         <Button kind="quiet" label={closeLabel ?? t('common.cancel')} onPress={onClose} />
       </ScrollView>
     </Overlay>

@@ -1,8 +1,8 @@
 import type { CartLine } from '@jabita/core/api/cart';
 import type { ReactNode } from 'react';
 import { CartTotals } from '../../../components/cart/CartTotals';
-import { SecondTapShield } from '../../../components/cart/SecondTapShield';
 import { Column } from '../../../components/ui/Column';
+import { SecondTapShield } from '../../../components/ui/SecondTapShield';
 import { SwipeList } from '../../../components/ui/SwipeList';
 import { qtySet } from '../../../store/edits';
 import { useAppDispatch } from '../../../store/store';

@@ -1,9 +1,9 @@
 import { lineProblem } from '@jabita/core/cart';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { SecondTapShield } from '../../../components/cart/SecondTapShield';
 import { TotalButton } from '../../../components/cart/TotalButton';
 import { Notice } from '../../../components/ui/Notice';
+import { SecondTapShield } from '../../../components/ui/SecondTapShield';
 import type { TextKey } from '../../../i18n/translate';
 import { useWording } from '../../../i18n/wording';
 import { selectFlaggedLines } from '../../../store/cart';

@@ -1,12 +1,12 @@
 import type { StaffRefund } from '@jabita/core/api/staff-orders';
 import { memo, type ReactNode } from 'react';
+import { AskFirstButton } from '../../../components/staff/AskFirstButton';
 import { OrderAmount } from '../../../components/staff/OrderAmount';
 import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Column';
 import { Text } from '../../../components/ui/Text';
 import { useWording } from '../../../i18n/wording';
 import { useMarkRefundSentMutation } from '../../../store/staff-payments-api';
-import { AskFirstButton } from './AskFirstButton';
 
 export const OwedRefund = memo(function OwedRefund({ due }: { due: StaffRefund }): ReactNode {
   const { t, money, whenInCuba } = useWording();

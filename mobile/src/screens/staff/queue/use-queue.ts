@@ -14,8 +14,6 @@ import {
 } from '../../../store/staff-orders-api';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
 
-const TYPING_PAUSE_MS = 250;
-
 export type Filter = QueueFilter | 'all';
 
 // No live message says that an order has become overdue.
@@ -44,7 +42,7 @@ export function useQueue(): Queue {
   const province = useAppSelector((state) => state.choices.provinceId) ?? undefined;
   const [filter, setFilter] = useState<Filter>('open');
   const [typed, setTyped] = useState('');
-  const settled = useDebounced(typed.trim(), TYPING_PAUSE_MS);
+  const settled = useDebounced(typed.trim());
   const q = typed.trim() && settled;
 
   const listing = useQueueInfiniteQuery(

@@ -1,10 +1,10 @@
 import type { StatementLine } from '@jabita/core/api/statements';
 import { useState, type ReactNode } from 'react';
+import { AskFirstButton } from '../../../components/staff/AskFirstButton';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
 import { Notice } from '../../../components/ui/Notice';
 import { useWording } from '../../../i18n/wording';
-import { AskFirstButton } from '../payments/AskFirstButton';
 import { doubtAbout } from './findings';
 import { FindOrderSheet } from './FindOrderSheet';
 import { useLineActions } from './use-line-actions';

@@ -6,19 +6,15 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { useWording } from '../../../i18n/wording';
-import { useJustOpened } from '../payments/use-just-opened';
 import { Candidates } from './Candidates';
 import { SettleWithOrder, type Settling } from './SettleWithOrder';
-
-const TYPING_PAUSE_MS = 250;
 
 export function FindOrderSheet(settling: Settling): ReactNode {
   const { t, money } = useWording();
   const { line, onClose } = settling;
   const [typed, setTyped] = useState('');
   const [order, setOrder] = useState<Order>();
-  const isJustChosen = useJustOpened(order !== undefined);
-  const sought = useDebounced(typed, TYPING_PAUSE_MS);
+  const sought = useDebounced(typed);
   const title = t('staffPayments.statement.findOrder');
 
   return (
@@ -28,7 +24,7 @@ export function FindOrderSheet(settling: Settling): ReactNode {
       </Text>
       {order ? (
         <>
-          <SettleWithOrder {...settling} order={order} isJustChosen={isJustChosen} />
+          <SettleWithOrder {...settling} order={order} />
           <Button
             kind="quiet"
             label={t('staffPayments.statement.pickAnother')}

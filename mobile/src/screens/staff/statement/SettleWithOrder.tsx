@@ -2,8 +2,8 @@ import type { Order } from '@jabita/core/api/orders';
 import type { StatementLine } from '@jabita/core/api/statements';
 import type { ReactNode } from 'react';
 import { FailureNotice } from '../../../components/forms/FailureNotice';
-import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
+import { ShieldedButton } from '../../../components/ui/ShieldedButton';
 import { Text } from '../../../components/ui/Text';
 import { useAttempt } from '../../../hooks/use-attempt';
 import { useWording } from '../../../i18n/wording';
@@ -26,12 +26,10 @@ export interface Settling {
 
 interface Props extends Settling {
   order: Order;
-  isJustChosen: boolean;
 }
 
 /** A line pays the chosen order if that awaits exactly this money. Otherwise it is owed back. */
-export function SettleWithOrder(props: Props): ReactNode {
-  const { line, order, isJustChosen, readAgain, onClose } = props;
+export function SettleWithOrder({ line, order, readAgain, onClose }: Props): ReactNode {
   const { t, money } = useWording();
   const name = personName(useStaffOrderQuery(order.id).currentData?.sender ?? null);
   const way = canPay(line, order) ? 'pay' : 'oweBack';
@@ -52,7 +50,7 @@ export function SettleWithOrder(props: Props): ReactNode {
       {mayHavePaid(line, order) && <Notice text={t('staffPayments.statement.alreadyPaid')} />}
       <Text>{word('caution')}</Text>
       <FailureNotice error={failure} />
-      <Button label={word('label')} busy={busy} disabled={isJustChosen} onPress={start} />
+      <ShieldedButton label={word('label')} busy={busy} onPress={start} />
     </>
   );
 }

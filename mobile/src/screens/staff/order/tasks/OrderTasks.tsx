@@ -11,7 +11,6 @@ import { ReasonSheet } from './ReasonSheet';
 import { StraySheet } from './StraySheet';
 import { TasksContext, type Draft, type TaskKind, type TaskProps } from './task';
 import { TransferDialog } from './TransferDialog';
-import { useJustPressed } from './use-just-pressed';
 
 const SHEETS: Record<TaskKind, ComponentType<TaskProps>> = {
   transfer: TransferDialog,
@@ -44,19 +43,19 @@ export function OrderTasks({ guardsExit, children }: Props): ReactNode {
   const { t } = useWording();
   const [task, setTask] = useState<Task>();
   const [drafts, setDrafts] = useState<Record<string, Draft>>({});
-  const [isJustPressed, notePress] = useJustPressed();
+  const [presses, setPresses] = useState(0);
   const latest = useAppSelector((state) => task && selectKnownOrder(state, task.order.id).order);
 
   const tasks = useMemo(
     () => ({
-      isJustPressed,
-      notePress,
+      presses,
+      notePress: () => setPresses(presses + 1),
       begin(kind: TaskKind, order: Order) {
         Keyboard.dismiss();
         setTask((last) => ({ kind, order, turn: (last?.turn ?? 0) + 1, isOpen: true }));
       },
     }),
-    [isJustPressed, notePress],
+    [presses],
   );
 
   function renderSheet({ kind, order, turn, isOpen }: Task): ReactNode {

@@ -1,31 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { FailureNotice } from '../../../../components/forms/FailureNotice';
-import { Button } from '../../../../components/ui/Button';
 import { Notice } from '../../../../components/ui/Notice';
 import { Sheet } from '../../../../components/ui/Sheet';
+import { ShieldedButton } from '../../../../components/ui/ShieldedButton';
 import { useToast } from '../../../../hooks/use-toast';
 import { useWording } from '../../../../i18n/wording';
 import { useAddNoteMutation } from '../../../../store/staff-orders-api';
 import { NoteField } from './NoteField';
 import { OrderCaption } from './OrderCaption';
 import { PhotoField } from './PhotoField';
-import { useTasks, type TaskProps } from './task';
-import { untouchable } from './use-just-pressed';
+import type { TaskProps } from './task';
 import { useMove } from './use-move';
 
 /** A note, a photo or both: alone, or as the order is marked delivered. */
-export function ProofSheet({
-  kind,
-  order,
-  from,
-  sheet,
-  draft,
-  onDraft,
-  onDone,
-}: TaskProps): ReactNode {
+export function ProofSheet(task: TaskProps): ReactNode {
+  const { kind, order, from, sheet, draft, onDraft, onDone } = task;
   const { t } = useWording();
   const { say, sayFailure } = useToast();
-  const { isJustPressed } = useTasks();
   const { move, isMoving, failure } = useMove(order);
   const [addNote, sending] = useAddNoteMutation();
   const [isPicking, setIsPicking] = useState(false);
@@ -74,10 +65,9 @@ export function ProofSheet({
       />
       {hasDelivered && sending.isError && <Notice text={t('staffOrders.deliver.photoFailed')} />}
       <FailureNotice error={failure ?? sending.error} />
-      <Button
+      <ShieldedButton
         label={delivers ? t('staffOrders.deliver.confirm') : saveLabel}
         busy={isPicking || isMoving || sending.isLoading}
-        style={isJustPressed && untouchable}
         onPress={delivers ? () => void deliver() : save}
       />
     </Sheet>

@@ -13,15 +13,8 @@ import type { TaskProps } from './task';
 import { useMove } from './use-move';
 
 /** The two moves that the sender is owed a reason for: a failed attempt, and a cancellation. */
-export function ReasonSheet({
-  kind,
-  order,
-  from,
-  sheet,
-  draft,
-  onDraft,
-  onDone,
-}: TaskProps): ReactNode {
+export function ReasonSheet(task: TaskProps): ReactNode {
+  const { kind, order, from, sheet, draft, onDraft, onDone } = task;
   const { t } = useWording();
   const { move, isMoving, failure } = useMove(order);
   const [hasTried, setHasTried] = useState(false);

@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
 import { FailureNotice } from '../../../../components/forms/FailureNotice';
-import { Dialog } from '../../../../components/ui/Dialog';
-import { useWording } from '../../../../i18n/wording';
-import { AwaitedAmount } from './AwaitedAmount';
-import { useTasks, type TaskProps } from './task';
-import { untouchable } from './use-just-pressed';
+import { StepDialog } from './StepDialog';
+import type { TaskProps } from './task';
 import { useMove } from './use-move';
 
 export function TransferDialog({ order, from, sheet, onDone }: TaskProps): ReactNode {
-  const { t } = useWording();
-  const { isJustPressed } = useTasks();
   const { move, isMoving, failure } = useMove(order);
 
   async function confirm(): Promise<void> {
@@ -17,18 +12,14 @@ export function TransferDialog({ order, from, sheet, onDone }: TaskProps): React
   }
 
   return (
-    <Dialog
+    <StepDialog
       {...sheet}
-      message={t('staffOrders.transfer.message')}
-      confirm={{
-        label: t('staffOrders.transfer.confirm'),
-        busy: isMoving,
-        style: isJustPressed && untouchable,
-        onPress: () => void confirm(),
-      }}
+      asks="transfer"
+      orders={[order]}
+      busy={isMoving}
+      onConfirm={() => void confirm()}
     >
-      <AwaitedAmount order={order} />
       <FailureNotice error={failure} />
-    </Dialog>
+    </StepDialog>
   );
 }

@@ -28,8 +28,8 @@ export interface TaskProps {
 
 interface Tasks {
   begin(kind: TaskKind, order: Order): void;
-  /** A step was just pressed, so another press now is the second half of a double tap. */
-  isJustPressed: boolean;
+  /** Counts the steps pressed. Each can bring another ticket under the finger. */
+  presses: number;
   notePress(): void;
 }
 

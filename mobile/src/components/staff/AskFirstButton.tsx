@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { FailureNotice } from '../../../components/forms/FailureNotice';
-import { Button, type ButtonProps } from '../../../components/ui/Button';
-import { Dialog } from '../../../components/ui/Dialog';
-import { useAttempt, type Attempt } from '../../../hooks/use-attempt';
-import { useJustOpened } from './use-just-opened';
+import { useAttempt, type Attempt } from '../../hooks/use-attempt';
+import { FailureNotice } from '../forms/FailureNotice';
+import { Button, type ButtonProps } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
 
 interface Props extends Pick<ButtonProps, 'label' | 'kind'>, Attempt {
   question: string;
@@ -14,7 +13,6 @@ interface Props extends Pick<ButtonProps, 'label' | 'kind'>, Attempt {
 /** For a step with money that cannot be undone. A failure keeps the question open. */
 export function AskFirstButton({ question, caution, yes, act, done, ...button }: Props): ReactNode {
   const [isAsking, setIsAsking] = useState(false);
-  const disabled = useJustOpened(isAsking);
   const close = (): void => setIsAsking(false);
   const { start, busy, failure } = useAttempt({ act, done }, close);
 
@@ -26,7 +24,7 @@ export function AskFirstButton({ question, caution, yes, act, done, ...button }:
           visible
           title={question}
           message={caution}
-          confirm={{ label: yes, busy, disabled, onPress: start }}
+          confirm={{ label: yes, busy, onPress: start }}
           onClose={close}
         >
           <FailureNotice error={failure} />
