@@ -2,8 +2,8 @@ import type { Product } from '@jabita/core/api/catalog';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, type ListRenderItem, type ViewStyle } from 'react-native';
 import { pageContent } from '../../theme/layout';
+import type { Query } from '../../types/query';
 import { PullToRefresh } from '../states/PullToRefresh';
-import type { Query } from '../states/query';
 import { ProductRow } from './ProductRow';
 
 interface Props {

@@ -1,11 +1,11 @@
 import type { Order } from '@jabita/core/api/orders';
 import { useState, type ReactNode } from 'react';
+import { useLastAttempt } from '../../hooks/use-payment-attempt';
 import { useToast } from '../../hooks/use-toast';
 import { useWording } from '../../i18n/wording';
 import { useCancelUnpaidMutation } from '../../store/payment-api';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { useLastAttempt } from './use-payment-attempt';
 
 export function CancelOrder({ order }: { order: Order }): ReactNode {
   const { t } = useWording();

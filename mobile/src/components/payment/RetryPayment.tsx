@@ -1,12 +1,12 @@
 import type { Order } from '@jabita/core/api/orders';
 import type { ReactNode } from 'react';
+import { useLastAttempt, useStartPayment } from '../../hooks/use-payment-attempt';
 import { useWording } from '../../i18n/wording';
 import { selectIsOnline } from '../../store/connection';
 import { useAppSelector } from '../../store/store';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { useLastAttempt, useStartPayment } from './use-payment-attempt';
 
 export function RetryPayment({ order }: { order: Order }): ReactNode {
   const { t, money, failureText } = useWording();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasRoomBeside } from '../../hooks/use-has-room-beside';
 import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
 import { size } from '../../theme/tokens';
-import { useHasRoomBeside } from './use-has-room-beside';
 
 interface Props {
   list: ReactNode;

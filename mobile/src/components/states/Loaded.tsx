@@ -4,9 +4,9 @@ import { useOnReturn } from '../../hooks/use-on-return';
 import { selectIsOnline } from '../../store/connection';
 import { useAppSelector } from '../../store/store';
 import { layout } from '../../theme/layout';
+import type { Query } from '../../types/query';
 import { LastUpdated } from './LastUpdated';
 import { Pending } from './Pending';
-import type { Query } from './query';
 
 interface Props<Data> {
   query: Query<Data>;

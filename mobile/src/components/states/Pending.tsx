@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWording } from '../../i18n/wording';
 import { asFailure } from '../../store/api';
-import type { Query } from './query';
+import type { Query } from '../../types/query';
 import { Signpost } from './Signpost';
 import { Skeleton } from './Skeleton';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useColors } from '../../theme/theme';
-import type { Query } from './query';
+import type { Query } from '../../types/query';
 
 interface Props extends Partial<RefreshControlProps> {
   query: Pick<Query, 'refetch'>;

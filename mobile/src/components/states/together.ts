@@ -1,4 +1,4 @@
-import type { Query } from './query';
+import type { Query } from '../../types/query';
 
 /** Several queries as one for `Loaded`: it has arrived when all have, and is as old as the oldest. */
 export function together(queries: Query[]): Query<true> {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { asFailure } from '../../store/api';
 import { space } from '../../theme/tokens';
-import type { Query } from '../states/query';
+import type { Query } from '../../types/query';
 import { Skeleton } from '../states/Skeleton';
 import { TableFailure } from './TableFailure';
 

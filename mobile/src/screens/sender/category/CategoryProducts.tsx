@@ -3,13 +3,13 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyProvince } from '../../../components/catalog/EmptyProvince';
 import { ProductList } from '../../../components/catalog/ProductList';
-import type { Query } from '../../../components/states/query';
 import { Signpost } from '../../../components/states/Signpost';
 import { useOnSale } from '../../../hooks/use-on-sale';
 import { useWording } from '../../../i18n/wording';
 import { selectCurrency } from '../../../store/profile';
 import { useAppSelector } from '../../../store/store';
 import { space } from '../../../theme/tokens';
+import type { Query } from '../../../types/query';
 import { CART_BAR_OVERLAP } from './CartBar';
 import { sortProducts, type Sort } from './sort-products';
 

@@ -1,12 +1,12 @@
 import { isUnpaid } from '@jabita/core/order-status';
 import type { ReactNode } from 'react';
 import { UnpaidOrderCard } from '../../../components/payment/UnpaidOrderCard';
-import { useOrderUntilPaid } from '../../../components/payment/use-order-until-paid';
 import { Loaded } from '../../../components/states/Loaded';
 import { Button } from '../../../components/ui/Button';
 import { Page } from '../../../components/ui/Page';
 import { Screen } from '../../../components/ui/Screen';
 import { TopBar } from '../../../components/ui/TopBar';
+import { useOrderUntilPaid } from '../../../hooks/use-order-until-paid';
 import { useWording } from '../../../i18n/wording';
 import type { ScreenProps } from '../../../types/routes';
 import { ConfirmationHero } from './ConfirmationHero';

@@ -1,10 +1,10 @@
 import type { OrderDetail, OrderEvent } from '@jabita/core/api/orders';
 import { useEffect } from 'react';
-import type { Query } from '../../../components/states/query';
 import { useAllowedNotifier } from '../../../hooks/use-allowed-notifier';
 import { selectListedOrder, selectOrdersReadAt } from '../../../store/orders';
 import { readOrderEvents, useOrderEventsQuery, useOrderQuery } from '../../../store/orders-api';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
+import type { Query } from '../../../types/query';
 
 interface TrackedOrder {
   order: OrderDetail;

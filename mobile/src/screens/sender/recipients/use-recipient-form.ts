@@ -2,7 +2,6 @@ import { newRecipient, type NewRecipient, type Recipient } from '@jabita/core/ap
 import { formatCubanPhone } from '@jabita/core/phone';
 import type { ProvinceId } from '@jabita/core/provinces';
 import { useEffect } from 'react';
-import type { Query } from '../../../components/states/query';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useSchemaForm, type SchemaForm } from '../../../hooks/use-schema-form';
 import { useToast } from '../../../hooks/use-toast';
@@ -12,6 +11,7 @@ import { selectProvinceId } from '../../../store/catalog';
 import { recipientSaved } from '../../../store/recipient-changes';
 import { useSaveRecipientMutation } from '../../../store/recipients-api';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
+import type { Query } from '../../../types/query';
 
 export type RecipientFields = SchemaForm<NewRecipient, NewRecipient>;
 

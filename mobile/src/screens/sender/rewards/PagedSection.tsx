@@ -1,12 +1,12 @@
 import type { Page } from '@jabita/core/api/paging';
 import type { ComponentType, ReactNode } from 'react';
-import type { Query } from '../../../components/states/query';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../hooks/use-toast';
+import type { Query } from '../../../types/query';
 
 interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
   hasNextPage: boolean;

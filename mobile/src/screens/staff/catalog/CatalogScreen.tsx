@@ -1,8 +1,8 @@
 import { useCallback, type ReactNode } from 'react';
 import { DiscardDialog } from '../../../components/forms/DiscardDialog';
 import { ListBesideDetail } from '../../../components/staff/ListBesideDetail';
-import { useHasRoomBeside } from '../../../components/staff/use-has-room-beside';
 import { Signpost } from '../../../components/states/Signpost';
+import { useHasRoomBeside } from '../../../hooks/use-has-room-beside';
 import { useWording } from '../../../i18n/wording';
 import type { ScreenProps } from '../../../types/routes';
 import { ProductEditor } from '../product/ProductEditor';

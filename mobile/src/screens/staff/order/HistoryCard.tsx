@@ -2,9 +2,9 @@ import type { StaffOrder } from '@jabita/core/api/staff-orders';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { EventStep } from '../../../components/orders/EventStep';
+import { personName } from '../../../components/staff/person-name';
 import { Card } from '../../../components/ui/Card';
 import { useWording } from '../../../i18n/wording';
-import { personName } from './person-name';
 
 export function HistoryCard({ order }: { order: StaffOrder }): ReactNode {
   const { t, whenInCuba } = useWording();

@@ -1,11 +1,11 @@
 import type { RefundState } from '@jabita/core/api/refunds';
 import type { StaffOrder, StaffPayment } from '@jabita/core/api/staff-orders';
 import type { ReactNode } from 'react';
+import { personName } from '../../../components/staff/person-name';
 import { Card } from '../../../components/ui/Card';
 import { useWording } from '../../../i18n/wording';
 import type { Tone } from '../../../theme/colors';
 import { MoneyRow } from './MoneyRow';
-import { personName } from './person-name';
 
 const STATE_TONES: Record<StaffPayment['state'] | RefundState, Tone> = {
   pending: 'neutral',

@@ -4,10 +4,10 @@ import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Loaded } from '../../../components/states/Loaded';
 import { PullToRefresh } from '../../../components/states/PullToRefresh';
-import type { Query } from '../../../components/states/query';
 import { Signpost } from '../../../components/states/Signpost';
 import { useWording } from '../../../i18n/wording';
 import { pageContent } from '../../../theme/layout';
+import type { Query } from '../../../types/query';
 
 interface PagedQuery<Due> extends Query<{ pages: Page<Due>[] }> {
   hasNextPage: boolean;

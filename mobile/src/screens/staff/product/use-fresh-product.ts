@@ -1,8 +1,8 @@
 import type { StaffProduct } from '@jabita/core/api/staff-catalog';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import type { Query } from '../../../components/states/query';
 import { staffCatalogApi, useStaffProductQuery } from '../../../store/staff-catalog-api';
 import { useAppSelector } from '../../../store/store';
+import type { Query } from '../../../types/query';
 
 const selectList = staffCatalogApi.endpoints.staffProducts.select();
 

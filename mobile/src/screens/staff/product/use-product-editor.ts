@@ -1,10 +1,10 @@
 import type { NewProduct, StaffProduct } from '@jabita/core/api/staff-catalog';
 import { useState } from 'react';
-import type { Query } from '../../../components/states/query';
 import { useToast } from '../../../hooks/use-toast';
 import { useWording } from '../../../i18n/wording';
 import { asFailure } from '../../../store/api';
 import type { Failure } from '../../../types/failure';
+import type { Query } from '../../../types/query';
 import { useFreshProduct } from './use-fresh-product';
 import { usePictures, type Pictures } from './use-pictures';
 import { useProductForm, type ProductForm } from './use-product-form';

@@ -1,8 +1,8 @@
 import type { Order } from '@jabita/core/api/orders';
 import { useCallback, type ReactNode } from 'react';
 import { ListBesideDetail } from '../../../components/staff/ListBesideDetail';
-import { useHasRoomBeside } from '../../../components/staff/use-has-room-beside';
 import { Signpost } from '../../../components/states/Signpost';
+import { useHasRoomBeside } from '../../../hooks/use-has-room-beside';
 import { useWording } from '../../../i18n/wording';
 import type { ScreenProps } from '../../../types/routes';
 import { OrderPane } from '../order/OrderPane';

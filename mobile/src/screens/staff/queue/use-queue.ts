@@ -4,7 +4,6 @@ import type { ProvinceId } from '@jabita/core/provinces';
 import { MINUTE } from '@jabita/core/time';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo, useState } from 'react';
-import type { Query } from '../../../components/states/query';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { chose } from '../../../store/choices';
 import { ordersIn } from '../../../store/staff-orders';
@@ -13,6 +12,7 @@ import {
   useQueueInfiniteQuery,
 } from '../../../store/staff-orders-api';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
+import type { Query } from '../../../types/query';
 
 export type Filter = QueueFilter | 'all';
 

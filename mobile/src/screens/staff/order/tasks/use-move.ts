@@ -1,11 +1,11 @@
 import type { Order } from '@jabita/core/api/orders';
 import type { StatusChange } from '@jabita/core/api/staff-orders';
-import type { Query } from '../../../../components/states/query';
 import { useToast } from '../../../../hooks/use-toast';
 import { useWording } from '../../../../i18n/wording';
 import { showChangedOrder } from '../../../../store/staff-orders';
 import { useChangeStatusMutation } from '../../../../store/staff-orders-api';
 import { useAppDispatch } from '../../../../store/store';
+import type { Query } from '../../../../types/query';
 
 interface Moving {
   /** Gives whether the order moved. */

@@ -1,5 +1,5 @@
 import type { SerializedError } from '@reduxjs/toolkit';
-import type { Failure } from '../../types/failure';
+import type { Failure } from './failure';
 
 /** What any of RTK Query's hooks gives. */
 export interface Query<Data = unknown> {

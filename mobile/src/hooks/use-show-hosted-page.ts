@@ -1,5 +1,5 @@
 import type { HostedPayment } from '@jabita/core/api/payments';
-import { useAppNavigation } from '../../hooks/use-app-navigation';
+import { useAppNavigation } from './use-app-navigation';
 
 /** The sheet takes the page's address from the store, so that no link can make it show another. */
 export function useShowHostedPage(): (orderId: string, page: HostedPayment) => void {

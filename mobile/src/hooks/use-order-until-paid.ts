@@ -2,8 +2,8 @@ import type { OrderDetail } from '@jabita/core/api/orders';
 import type { OrderStatus } from '@jabita/core/order-status';
 import { SECOND } from '@jabita/core/time';
 import { useIsFocused } from '@react-navigation/native';
-import { ordersApi, useOrderQuery } from '../../store/orders-api';
-import type { Query } from '../states/query';
+import { ordersApi, useOrderQuery } from '../store/orders-api';
+import type { Query } from '../types/query';
 
 const POLL_MS: Partial<Record<OrderStatus, number>> = {
   awaiting_payment: 3 * SECOND,

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { size } from '../../theme/tokens';
+import { size } from '../theme/tokens';
 
 /** Whether a detail fits beside its list. Where it does not, the caller pushes a screen. */
 export function useHasRoomBeside(): boolean {

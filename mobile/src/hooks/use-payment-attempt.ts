@@ -1,9 +1,9 @@
 import type { HostedPayment } from '@jabita/core/api/payments';
-import { useShell } from '../../hooks/use-shell';
-import { asFailure } from '../../store/api';
-import { openAttempt, useOpenAttemptMutation } from '../../store/payment-api';
-import { useAppDispatch } from '../../store/store';
-import type { Failure } from '../../types/failure';
+import { asFailure } from '../store/api';
+import { openAttempt, useOpenAttemptMutation } from '../store/payment-api';
+import { useAppDispatch } from '../store/store';
+import type { Failure } from '../types/failure';
+import { useShell } from './use-shell';
 import { useShowHostedPage } from './use-show-hosted-page';
 
 interface Attempt {
