@@ -1,8 +1,7 @@
-import type { Page } from '@jabita/core/api/paging';
 import type { SerializedError } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Http, Request } from '../services/http';
-import type { Failure } from '../types/failure';
+import type { Failure, Outcome } from '../types/failure';
 
 export interface StoreServices {
   http: Http;
@@ -29,11 +28,12 @@ export const api = createApi({
 /** The options of a read that asks the server once, for no screen. */
 export const AFRESH = { forceRefetch: true, subscribe: false };
 
-/** The `infiniteQueryOptions` of any list that the API gives in pages. */
-export const BY_CURSOR = {
-  initialPageParam: '',
-  getNextPageParam: (page: Page<unknown>): string | null => page.nextCursor,
-};
+/** A `queryFn`, for an endpoint that is more than one plain request. */
+export function withHttp<Arg, Data>(
+  run: (http: Http, arg: Arg) => Promise<Outcome<Data>>,
+): (arg: Arg, api: { extra: unknown }) => Promise<Outcome<Data>> {
+  return (arg, { extra }) => run((extra as StoreServices).http, arg);
+}
 
 /** RTK Query also reports what an endpoint's own code throws. */
 export function asFailure(error: Failure | SerializedError): Failure {

@@ -1,7 +1,8 @@
 import type { Order, OrderDetail, OrderEvent, ReorderReport } from '@jabita/core/api/orders';
 import type { Page } from '@jabita/core/api/paging';
 import { dataUrlOf } from '../services/data-url';
-import { AFRESH, api, BY_CURSOR } from './api';
+import { AFRESH, api } from './api';
+import { BY_CURSOR } from './pages';
 import type { Thunk } from './store';
 
 export const ordersApi = api.injectEndpoints({

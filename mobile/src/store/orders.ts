@@ -1,6 +1,7 @@
 import type { Order } from '@jabita/core/api/orders';
 import { createSelector } from '@reduxjs/toolkit';
 import { ordersApi } from './orders-api';
+import { itemsOf } from './pages';
 import type { State } from './store';
 
 const selectListEntry = ordersApi.endpoints.orders.select();
@@ -8,7 +9,7 @@ const selectListEntry = ordersApi.endpoints.orders.select();
 /** As many pages as have been read, newest first. */
 export const selectOrders = createSelector(
   [(state: State) => selectListEntry(state).data],
-  (list): Order[] => list?.pages.flatMap((page) => page.items) ?? [],
+  (list): Order[] => itemsOf(list),
 );
 
 export function selectListedOrder(state: State, orderId: string): Order | undefined {

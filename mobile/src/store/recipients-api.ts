@@ -1,7 +1,7 @@
 import type { NewRecipient, Recipient } from '@jabita/core/api/recipients';
 import type { Http } from '../services/http';
 import type { Outcome } from '../types/failure';
-import { api, type StoreServices } from './api';
+import { api, withHttp } from './api';
 
 interface Saving {
   values: NewRecipient;
@@ -35,7 +35,7 @@ export const recipientsApi = api.injectEndpoints({
       providesTags: ['Recipients'],
     }),
     saveRecipient: build.mutation<Recipient, Saving>({
-      queryFn: (saving, { extra }) => save((extra as StoreServices).http, saving),
+      queryFn: withHttp(save),
       invalidatesTags: ['Recipients'],
     }),
     removeRecipient: build.mutation<unknown, string>({

@@ -1,6 +1,7 @@
 import type { Page } from '@jabita/core/api/paging';
 import type { InvitedFriend, PointsEntry } from '@jabita/core/api/rewards';
-import { api, BY_CURSOR } from './api';
+import { api } from './api';
+import { BY_CURSOR } from './pages';
 
 export const { useLedgerInfiniteQuery, useFriendsInfiniteQuery } = api.injectEndpoints({
   endpoints: (build) => ({

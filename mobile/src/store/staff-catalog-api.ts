@@ -3,11 +3,12 @@ import type { ImportResult, ProductChanges, StaffProduct } from '@jabita/core/ap
 import { MINUTE } from '@jabita/core/time';
 import { original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
+import type { Http } from '../services/http';
 import { saveFile } from '../services/save-file';
 import { upload } from '../services/upload';
 import type { Outcome } from '../types/failure';
 import type { PickedFile } from '../types/picked-file';
-import { api, type StoreServices } from './api';
+import { api, withHttp } from './api';
 import type { Dispatch } from './store';
 
 const PRODUCTS = '/staff/products';
@@ -35,12 +36,11 @@ async function keepInList(_arg: unknown, { dispatch, queryFulfilled }: Lifecycle
 }
 
 function sendTable(
+  http: Http,
   file: PickedFile,
-  extra: unknown,
-  dryRun: boolean,
+  params: { dryRun: boolean },
 ): Promise<Outcome<ImportResult>> {
-  const { http } = extra as StoreServices;
-  return upload(http, { url: `${PRODUCTS}/import`, params: { dryRun }, file });
+  return upload(http, { url: `${PRODUCTS}/import`, params, file });
 }
 
 export const staffCatalogApi = api.injectEndpoints({
@@ -63,11 +63,9 @@ export const staffCatalogApi = api.injectEndpoints({
       onQueryStarted: keepInList,
     }),
     addPicture: build.mutation<StaffProduct, { id: string; file: PickedFile }>({
-      queryFn: ({ id, file }, { extra }) =>
-        upload<StaffProduct>((extra as StoreServices).http, {
-          url: `${PRODUCTS}/${id}/images`,
-          file,
-        }),
+      queryFn: withHttp((http, { id, file }) =>
+        upload<StaffProduct>(http, { url: `${PRODUCTS}/${id}/images`, file }),
+      ),
       onQueryStarted: keepInList,
     }),
     // As bytes, since text would lose the byte-order mark by which Excel knows UTF-8.
@@ -76,11 +74,11 @@ export const staffCatalogApi = api.injectEndpoints({
       transformResponse: (bytes: ArrayBuffer, _meta, { name }) => saveFile(name, 'text/csv', bytes),
     }),
     importPreview: build.query<ImportResult, PickedFile>({
-      queryFn: (file, { extra }) => sendTable(file, extra, true),
+      queryFn: withHttp((http, file) => sendTable(http, file, { dryRun: true })),
       keepUnusedDataFor: 0,
     }),
     importCatalog: build.mutation<ImportResult, PickedFile>({
-      queryFn: (file, { extra }) => sendTable(file, extra, false),
+      queryFn: withHttp((http, file) => sendTable(http, file, { dryRun: false })),
       invalidatesTags: ['Catalog'],
     }),
   }),

@@ -13,11 +13,12 @@ import { isRefusal, type Http, type Request } from '../services/http';
 import { upload } from '../services/upload';
 import type { Failure } from '../types/failure';
 import type { PickedFile } from '../types/picked-file';
-import { api, BY_CURSOR, type StoreServices } from './api';
+import { api, withHttp } from './api';
+import { BY_CURSOR } from './pages';
 
 const PAGE_SIZE = 50;
 
-export interface QueueView {
+interface QueueView {
   /** Left out, it is every order, open or closed. */
   status?: QueueFilter;
   province?: ProvinceId;
@@ -77,9 +78,7 @@ export const staffOrdersApi = api.injectEndpoints({
     }),
     // One mutation for them all, so that the queue is not read again after each.
     changeStatuses: build.mutation<Partial<Record<string, Failure>>, OfOrder<StatusChange>[]>({
-      queryFn: async (changes, { extra }) => ({
-        data: await changeEach((extra as StoreServices).http, changes),
-      }),
+      queryFn: withHttp(async (http, changes) => ({ data: await changeEach(http, changes) })),
       invalidatesTags: ['Orders'],
     }),
     markMissing: build.mutation<StaffOrder, OfOrder<MissingItems>>({
@@ -87,12 +86,13 @@ export const staffOrdersApi = api.injectEndpoints({
       invalidatesTags: ['Orders'],
     }),
     addNote: build.mutation<OrderEvent, OfOrder<{ note: string; photo?: PickedFile }>>({
-      queryFn: ({ id, note, photo }, { extra }) =>
-        upload<OrderEvent>((extra as StoreServices).http, {
+      queryFn: withHttp((http, { id, note, photo }) =>
+        upload<OrderEvent>(http, {
           url: `/staff/orders/${id}/notes`,
           fields: { note },
           file: photo,
         }),
+      ),
       invalidatesTags: ['Orders'],
     }),
     recordStrayTransfer: build.mutation<unknown, OfOrder<StrayTransfer & { key: string }>>({

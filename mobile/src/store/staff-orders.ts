@@ -1,17 +1,11 @@
 import type { Order } from '@jabita/core/api/orders';
 import type { StaffOrder } from '@jabita/core/api/staff-orders';
+import type { Pages } from '../types/query';
+import { itemsOf } from './pages';
 import { staffOrdersApi } from './staff-orders-api';
 import type { State, Thunk } from './store';
 
 const { endpoints, util } = staffOrdersApi;
-
-interface Listing {
-  pages: { items: Order[] }[];
-}
-
-export function ordersIn(listing: Listing | undefined): Order[] {
-  return listing?.pages.flatMap((page) => page.items) ?? [];
-}
 
 /** The order as it was last opened or listed, with when that was read. */
 export function selectKnownOrder(state: State, id: string): { order?: Order; readAt?: number } {
@@ -24,7 +18,7 @@ export function selectKnownOrder(state: State, id: string): { order?: Order; rea
   ];
   for (const selectListing of listings) {
     const { data, fulfilledTimeStamp } = selectListing(state);
-    const order = ordersIn(data).find((listed) => listed.id === id);
+    const order = itemsOf(data).find((listed) => listed.id === id);
     if (order) return { order, readAt: fulfilledTimeStamp };
   }
   return {};
@@ -32,9 +26,8 @@ export function selectKnownOrder(state: State, id: string): { order?: Order; rea
 
 /** Shows the server's answer at once, so that no button offers a step that was just taken. */
 export function showChangedOrder(order: StaffOrder): Thunk {
-  const replace = (listing: Listing): void => {
-    for (const listed of ordersIn(listing))
-      if (listed.id === order.id) Object.assign(listed, order);
+  const replace = (listing: Pages<Order>): void => {
+    for (const listed of itemsOf(listing)) if (listed.id === order.id) Object.assign(listed, order);
   };
   return (dispatch, getState) => {
     dispatch(util.updateQueryData('staffOrder', order.id, () => order));

@@ -5,7 +5,8 @@ import { LIMITS } from '@jabita/core/limits';
 import type { Currency } from '@jabita/core/money';
 import { upload } from '../services/upload';
 import type { PickedFile } from '../types/picked-file';
-import { api, BY_CURSOR, type StoreServices } from './api';
+import { api, withHttp } from './api';
+import { BY_CURSOR } from './pages';
 
 const staffPaymentsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -23,12 +24,9 @@ const staffPaymentsApi = api.injectEndpoints({
     }),
     // Reading changes nothing. It has no tag, or each order that moves would upload the file again.
     statement: build.query<Statement, { file: PickedFile; currency: Currency }>({
-      queryFn: ({ file, ...params }, { extra }) =>
-        upload<Statement>((extra as StoreServices).http, {
-          url: '/staff/statements',
-          params,
-          file,
-        }),
+      queryFn: withHttp((http, { file, ...params }) =>
+        upload<Statement>(http, { url: '/staff/statements', params, file }),
+      ),
       keepUnusedDataFor: 0,
     }),
   }),

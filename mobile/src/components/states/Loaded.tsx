@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useOnReturn } from '../../hooks/use-on-return';
-import { selectIsOnline } from '../../store/connection';
-import { useAppSelector } from '../../store/store';
 import { layout } from '../../theme/layout';
 import type { Query } from '../../types/query';
 import { LastUpdated } from './LastUpdated';
@@ -24,11 +22,9 @@ export function Loaded<Data>({
   freshForMs,
   children,
 }: Props<Data>): ReactNode {
-  const { currentData: data, error, fulfilledTimeStamp = 0 } = query;
-  const isOnline = useAppSelector(selectIsOnline);
-  const refetch = (): unknown => query.refetch();
+  const { currentData: data, fulfilledTimeStamp = 0 } = query;
   const isFresh = (): boolean => !!freshForMs && Date.now() - fulfilledTimeStamp < freshForMs;
-  useOnReturn(() => isFresh() || refetch());
+  useOnReturn(() => isFresh() || query.refetch());
 
   if (data === undefined) {
     return (
@@ -41,9 +37,7 @@ export function Loaded<Data>({
   return (
     <>
       <View style={layout.fill}>{children(data)}</View>
-      {(!isOnline || error) && (
-        <LastUpdated at={new Date(fulfilledTimeStamp)} isOffline={!isOnline} onRetry={refetch} />
-      )}
+      <LastUpdated query={query} />
     </>
   );
 }

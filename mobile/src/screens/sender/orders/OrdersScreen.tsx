@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Loaded } from '../../../components/states/Loaded';
+import { MoreButton } from '../../../components/states/MoreButton';
 import { PullToRefresh } from '../../../components/states/PullToRefresh';
 import { Signpost } from '../../../components/states/Signpost';
-import { Button } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
 import { TopBar } from '../../../components/ui/TopBar';
 import { useMoreAtEnd } from '../../../hooks/use-more-at-end';
@@ -33,16 +33,7 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>): ReactNode {
             refreshControl={<PullToRefresh query={query} />}
             onEndReached={onEndReached}
             onEndReachedThreshold={1}
-            ListFooterComponent={
-              query.hasNextPage ? (
-                <Button
-                  kind="quiet"
-                  label={t('tracking.more')}
-                  busy={query.isFetchingNextPage}
-                  onPress={() => void query.fetchNextPage()}
-                />
-              ) : null
-            }
+            ListFooterComponent={<MoreButton query={query} label={t('tracking.more')} />}
             ListEmptyComponent={
               <Signpost
                 icon="receipt-outline"

@@ -1,17 +1,11 @@
-import type { Page } from '@jabita/core/api/paging';
 import type { ComponentType, ReactNode } from 'react';
-import { Button } from '../../../components/ui/Button';
+import { MoreButton } from '../../../components/states/MoreButton';
 import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { useToast } from '../../../hooks/use-toast';
-import type { Query } from '../../../types/query';
-
-interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
-  hasNextPage: boolean;
-  fetchNextPage(): PromiseLike<Pick<Query, 'error'>>;
-}
+import { itemsOf } from '../../../store/pages';
+import type { PagedQuery } from '../../../types/query';
 
 interface Props<Item> {
   title: string;
@@ -29,13 +23,7 @@ export function PagedSection<Item extends { id: string }>({
   query,
   Line,
 }: Props<Item>): ReactNode {
-  const { sayFailure } = useToast();
-  const items = query.currentData?.pages.flatMap((page) => page.items) ?? [];
-
-  async function showMore(): Promise<void> {
-    const { error } = await query.fetchNextPage();
-    if (error) sayFailure(error);
-  }
+  const items = itemsOf(query.currentData);
 
   return (
     <>
@@ -54,14 +42,7 @@ export function PagedSection<Item extends { id: string }>({
             ))}
           </Column>
         )}
-        {query.hasNextPage && (
-          <Button
-            kind="quiet"
-            label={moreLabel}
-            busy={query.isFetching}
-            onPress={() => void showMore()}
-          />
-        )}
+        <MoreButton query={query} label={moreLabel} />
       </Card>
     </>
   );

@@ -1,18 +1,13 @@
-import type { Page } from '@jabita/core/api/paging';
-import { sumOf } from '@jabita/core/money';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Loaded } from '../../../components/states/Loaded';
 import { PullToRefresh } from '../../../components/states/PullToRefresh';
 import { Signpost } from '../../../components/states/Signpost';
+import { useMoreAtEnd } from '../../../hooks/use-more-at-end';
 import { useWording } from '../../../i18n/wording';
+import { itemsOf } from '../../../store/pages';
 import { pageContent } from '../../../theme/layout';
-import type { Query } from '../../../types/query';
-
-interface PagedQuery<Due> extends Query<{ pages: Page<Due>[] }> {
-  hasNextPage: boolean;
-  fetchNextPage(): unknown;
-}
+import type { PagedQuery } from '../../../types/query';
 
 interface Props<Due> {
   kind: 'transfers' | 'refunds';
@@ -21,9 +16,9 @@ interface Props<Due> {
   header?: ReactElement;
 }
 
-export function countOf({ currentData, hasNextPage }: PagedQuery<unknown>): string {
+export function countOf({ currentData, hasNextPage }: PagedQuery): string {
   if (!currentData) return '';
-  return `${sumOf(currentData.pages, ({ items }) => items.length)}${hasNextPage ? '+' : ''}`;
+  return `${itemsOf(currentData).length}${hasNextPage ? '+' : ''}`;
 }
 
 /** Money that is due to come in, or to go back. */
@@ -34,13 +29,16 @@ export function DueList<Due extends { id: string }>({
   header,
 }: Props<Due>): ReactNode {
   const { t } = useWording();
+  const dues = itemsOf(query.currentData);
+  const onEndReached = useMoreAtEnd(query, dues.length);
+
   return (
     <Loaded query={query}>
-      {({ pages }) => (
+      {() => (
         <FlatList
-          data={pages.flatMap(({ items }) => items)}
+          data={dues}
           renderItem={({ item }) => <Item due={item} />}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+          onEndReached={onEndReached}
           refreshControl={<PullToRefresh query={query} />}
           contentContainerStyle={pageContent}
           ListHeaderComponent={header}

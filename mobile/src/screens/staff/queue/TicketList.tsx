@@ -2,13 +2,12 @@ import type { Order } from '@jabita/core/api/orders';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { LastUpdated } from '../../../components/states/LastUpdated';
+import { MoreButton } from '../../../components/states/MoreButton';
 import { PullToRefresh } from '../../../components/states/PullToRefresh';
-import { Button } from '../../../components/ui/Button';
+import { useMoreAtEnd } from '../../../hooks/use-more-at-end';
 import { useNow } from '../../../hooks/use-now';
 import { useOnReturn } from '../../../hooks/use-on-return';
 import { useWording } from '../../../i18n/wording';
-import { selectIsOnline } from '../../../store/connection';
-import { useAppSelector } from '../../../store/store';
 import { pageContent } from '../../../theme/layout';
 import { space } from '../../../theme/tokens';
 import { EmptyQueue } from './EmptyQueue';
@@ -28,10 +27,9 @@ interface Props {
 export function TicketList({ queue, selection, openId, onOpen }: Props): ReactNode {
   const { t } = useWording();
   const now = useNow();
-  const isOnline = useAppSelector(selectIsOnline);
   const { query } = queue;
-  const refetch = (): unknown => query.refetch();
-  useOnReturn(refetch);
+  const onEndReached = useMoreAtEnd(query, queue.orders?.length ?? 0);
+  useOnReturn(query.refetch);
 
   return (
     <>
@@ -50,29 +48,16 @@ export function TicketList({ queue, selection, openId, onOpen }: Props): ReactNo
         ListHeaderComponent={<QueueHeader queue={queue} selection={selection} />}
         ListEmptyComponent={<EmptyQueue queue={queue} />}
         ListFooterComponent={
-          queue.hasMore ? (
-            <Button
-              kind="secondary"
-              label={t('staffQueue.more')}
-              busy={query.isFetching}
-              onPress={queue.loadMore}
-            />
-          ) : null
+          <MoreButton kind="secondary" query={query} label={t('staffQueue.more')} />
         }
-        onEndReached={queue.loadMore}
+        onEndReached={onEndReached}
         refreshControl={<PullToRefresh query={query} />}
         keyboardShouldPersistTaps="handled"
         windowSize={7}
         style={styles.list}
         contentContainerStyle={[pageContent, styles.content]}
       />
-      {query.fulfilledTimeStamp !== undefined && (!isOnline || query.error) && (
-        <LastUpdated
-          at={new Date(query.fulfilledTimeStamp)}
-          isOffline={!isOnline}
-          onRetry={refetch}
-        />
-      )}
+      <LastUpdated query={query} />
     </>
   );
 }

@@ -6,13 +6,13 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo, useState } from 'react';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { chose } from '../../../store/choices';
-import { ordersIn } from '../../../store/staff-orders';
+import { itemsOf } from '../../../store/pages';
 import {
   useOrderSearchInfiniteQuery,
   useQueueInfiniteQuery,
 } from '../../../store/staff-orders-api';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
-import type { Query } from '../../../types/query';
+import type { PagedQuery } from '../../../types/query';
 
 export type Filter = QueueFilter | 'all';
 
@@ -31,9 +31,7 @@ export interface Queue {
   viewKey: string;
   /** Undefined until there is something to show. */
   orders: Order[] | undefined;
-  query: Query;
-  hasMore: boolean;
-  loadMore(): void;
+  query: PagedQuery<Order>;
 }
 
 /** A search looks past both filters: whoever calls about an order does not know its status. */
@@ -56,7 +54,7 @@ export function useQueue(): Queue {
   const [lastShown, setLastShown] = useState(query.currentData);
   if (query.currentData && query.currentData !== lastShown) setLastShown(query.currentData);
   const shown = query.currentData ?? (q && !query.isError ? lastShown : undefined);
-  const orders = useMemo(() => shown && ordersIn(shown), [shown]);
+  const orders = useMemo(() => shown && itemsOf(shown), [shown]);
 
   return {
     filter,
@@ -72,9 +70,5 @@ export function useQueue(): Queue {
     viewKey: [filter, province, q].join(),
     orders,
     query,
-    hasMore: query.hasNextPage,
-    loadMore() {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
   };
 }

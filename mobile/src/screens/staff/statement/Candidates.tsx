@@ -1,10 +1,11 @@
 import type { Order } from '@jabita/core/api/orders';
 import type { StatementLine } from '@jabita/core/api/statements';
 import type { ReactNode } from 'react';
+import { MoreButton } from '../../../components/states/MoreButton';
 import { Pending } from '../../../components/states/Pending';
-import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import { useWording } from '../../../i18n/wording';
+import { itemsOf } from '../../../store/pages';
 import { useOrderSearchInfiniteQuery } from '../../../store/staff-orders-api';
 import { CandidateCard } from './CandidateCard';
 import { canPay } from './findings';
@@ -22,7 +23,7 @@ export function Candidates({ line, typed, onChoose }: Props): ReactNode {
   const query = useOrderSearchInfiniteQuery({ q, status: q ? undefined : 'awaiting_transfer' });
   if (!query.currentData) return <Pending query={query} />;
 
-  const found = query.currentData.pages.flatMap(({ items }) => items);
+  const found = itemsOf(query.currentData);
   const orders = q ? found : found.filter((order) => canPay(line, order));
   const amount = money(line.amountCents, line.currency);
 
@@ -39,14 +40,7 @@ export function Candidates({ line, typed, onChoose }: Props): ReactNode {
       {orders.map((order) => (
         <CandidateCard key={order.id} order={order} onPress={() => onChoose(order)} />
       ))}
-      {query.hasNextPage && (
-        <Button
-          kind="quiet"
-          label={t('staffPayments.statement.moreOrders')}
-          busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <MoreButton query={query} label={t('staffPayments.statement.moreOrders')} />
     </>
   );
 }
