@@ -11,7 +11,7 @@ import { OPEN, type Api } from './http/api';
 import { createApi } from './http/create-api';
 import { serveOpenApi } from './http/openapi';
 import { enableRateLimits } from './http/rate-limits';
-import { addSecurityHeaders } from './http/security-headers';
+import { securityHeaders } from './http/security-headers';
 import { enableSockets, liveRoutes } from './live/routes';
 import { mediaRoutes } from './media/routes';
 import { orderRoutes } from './orders/routes';
@@ -56,7 +56,7 @@ export async function createServer(
 ): Promise<Api> {
   const { store } = parts;
   answerErrors(app, (error) => store.isOutage(error));
-  await addSecurityHeaders(app);
+  app.addHook('onRequest', securityHeaders());
   await enableRateLimits(app);
   await enableSockets(app);
   await serveOpenApi(app);

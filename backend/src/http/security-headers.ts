@@ -1,5 +1,5 @@
-import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
-import type { Api } from './api';
+import type { onRequestHookHandler } from 'fastify';
+import helmet from 'helmet';
 
 // The server's own pages have no script. `form-action` would block sign-in's redirect.
 const PAGE_SOURCES = {
@@ -11,18 +11,14 @@ const PAGE_SOURCES = {
   frameAncestors: ["'none'"],
 };
 
-/** The policy of the server's pages, with these directives added or replaced. */
-export function contentPolicy(sources?: Record<string, string[]>): FastifyHelmetOptions {
-  return {
+/** With the content policy of the server's pages, and these directives added or replaced. */
+export function securityHeaders(sources?: Record<string, string[]>): onRequestHookHandler {
+  // Helmet's Fastify plugin would work these out again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: { ...PAGE_SOURCES, ...sources } },
-  };
-}
-
-export async function addSecurityHeaders(app: Api): Promise<void> {
-  await app.register(helmet, {
-    ...contentPolicy(),
     // On the web, the sign-in window hands its result to the window that opened it.
     crossOriginOpenerPolicy: false,
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
+  return (request, reply, done) => setHeaders(request.raw, reply.raw, () => done());
 }

@@ -1,7 +1,7 @@
 import { extname } from 'node:path';
 import serveStatic from '@fastify/static';
 import { OPEN, type Api } from '../http/api';
-import { contentPolicy } from '../http/security-headers';
+import { securityHeaders } from '../http/security-headers';
 
 // Expo puts a hash of a file's content in its name: "index-<hash>.js", "icon.<hash>@2x.png".
 const HASHED_NAME = /[.-][\da-f]{32}(@[\d.]+x)?(\.\w+)+$/;
@@ -45,8 +45,7 @@ export async function serveWebApp(
 
   app.get<{ Params: { '*': string } }>(
     '/app/*',
-    // Helmet writes into the route's config, so it gets a copy.
-    { ...options, config: { ...OPEN }, helmet: contentPolicy(appSources(publicUrl)) },
+    { ...options, onRequest: securityHeaders(appSources(publicUrl)) },
     ({ params: { '*': path } }, reply) =>
       // An address with no extension is one of the app's screens.
       reply.sendFile(extname(path) ? path : 'index.html', folder),

@@ -5,7 +5,7 @@ import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { beforeAll, expect, test } from 'vitest';
 import { answerErrors } from '../http/answer-errors';
 import { createApi } from '../http/create-api';
-import { addSecurityHeaders } from '../http/security-headers';
+import { securityHeaders } from '../http/security-headers';
 import { createLog } from '../log';
 import { precompress } from './precompress';
 import { serveWebApp } from './web-app';
@@ -32,7 +32,7 @@ beforeAll(async () => {
   }
   await precompress(folder);
   answerErrors(app, () => false);
-  await addSecurityHeaders(app);
+  app.addHook('onRequest', securityHeaders());
   await app.register(serveWebApp, { folder, publicUrl: 'https://shop.jabita.test' });
   return () => rm(parent, { recursive: true });
 });
