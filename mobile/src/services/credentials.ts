@@ -12,9 +12,15 @@ export async function loadCredentials(): Promise<Credentials | null> {
 }
 
 /** Where nothing can be saved, the session still lasts until the app closes. */
-export async function saveCredentials(credentials: Credentials | null): Promise<void> {
-  const saving = credentials
-    ? keychain.write(`${credentials.profileId} ${credentials.token}`)
-    : keychain.clear();
-  await saving.catch(() => undefined);
+export async function saveCredentials(credentials: Credentials): Promise<Credentials> {
+  await keychain.write(`${credentials.profileId} ${credentials.token}`).catch(() => undefined);
+  return credentials;
+}
+
+/** Gives those that another browser tab has saved in their place, which stay. */
+export async function dropCredentials(ended: Credentials): Promise<Credentials | null> {
+  const saved = await loadCredentials();
+  if (saved && saved.token !== ended.token) return saved;
+  await keychain.clear().catch(() => undefined);
+  return null;
 }

@@ -1,23 +1,33 @@
 import type { Session as OpenedSession } from '@jabita/core/api/accounts';
-import { loadCredentials, saveCredentials, type Credentials } from '../../services/credentials';
+import {
+  type Credentials,
+  dropCredentials,
+  loadCredentials,
+  saveCredentials,
+} from '../../services/credentials';
 import { revokeToken } from '../../services/http';
 import { accountApi } from '../account-api';
 import { devicePreferred } from '../device';
 import { selectAppearance, selectLanguage } from '../profile';
 import { dropSavedQueries } from '../saving/saved-state';
-import type { State, Thunk } from '../store';
+import type { State } from '../store';
 import { toastShown, type Toast } from '../toast';
 import { adoptVisit } from './adopt-visit';
 import { openAccount, type Account } from './open-account';
+
+type CarryOver = (last: State, next: Account) => void;
 
 /** Knows who is using the app, and replaces their `Account` when that changes. */
 export class Session {
   private account?: Account;
   private credentials: Credentials | null = null;
   private deletion?: Promise<void>;
+  private lastSwitch = Promise.resolve();
   private readonly listeners = new Set<() => void>();
 
-  constructor(private readonly apiUrl: string) {}
+  constructor(private readonly apiUrl: string) {
+    onOtherTabWrite?.(() => void this.switchTo(loadCredentials));
+  }
 
   current = (): Account | undefined => this.account;
 
@@ -26,9 +36,11 @@ export class Session {
     return () => this.listeners.delete(listener);
   };
 
-  async start(): Promise<void> {
-    this.credentials = await loadCredentials();
-    this.show(await this.open());
+  start(): Promise<void> {
+    return this.inTurn(async () => {
+      this.credentials = await loadCredentials();
+      this.show(await this.open());
+    });
   }
 
   stop(): void {
@@ -36,7 +48,8 @@ export class Session {
   }
 
   signIn({ token, profile }: OpenedSession): Promise<void> {
-    return this.switchTo({ token, profileId: profile.id }, (visit) => (dispatch) => {
+    const save = (): Promise<Credentials> => saveCredentials({ token, profileId: profile.id });
+    return this.switchTo(save, (visit, { store: { dispatch } }) => {
       dispatch(
         accountApi.util.upsertQueryEntries([
           { endpointName: 'profile', arg: undefined, value: profile },
@@ -62,8 +75,12 @@ export class Session {
 
   /** For a session that the server has already ended. */
   private async forget(parting?: Toast): Promise<void> {
-    if (!this.credentials) return;
-    await this.switchTo(null, (last) => (dispatch) => {
+    const ended = this.credentials;
+    if (!ended) return;
+    this.stop();
+    const drop = (): Promise<Credentials | null> => dropCredentials(ended);
+    await this.switchTo(drop, (last, { isSignedIn, store: { dispatch } }) => {
+      if (isSignedIn) return;
       dispatch(
         devicePreferred({ language: selectLanguage(last), appearance: selectAppearance(last) }),
       );
@@ -72,10 +89,12 @@ export class Session {
   }
 
   /** After a crash, which a damaged copy of the server's data may have caused. Edits are kept. */
-  async restartAfresh(): Promise<void> {
-    this.stop();
-    await dropSavedQueries();
-    this.show(await this.open());
+  restartAfresh(): Promise<void> {
+    return this.inTurn(async () => {
+      this.stop();
+      await dropSavedQueries();
+      this.show(await this.open());
+    });
   }
 
   private async expire(): Promise<void> {
@@ -88,17 +107,27 @@ export class Session {
     return openAccount(this.apiUrl, this.credentials, () => void this.expire());
   }
 
-  private async switchTo(
-    credentials: Credentials | null,
-    carryOver: (last: State) => Thunk,
+  private switchTo(
+    whoIsNext: () => Promise<Credentials | null>,
+    carryOver?: CarryOver,
   ): Promise<void> {
-    const last = this.account?.store.getState();
-    this.stop();
-    this.credentials = credentials;
-    await saveCredentials(credentials);
-    const account = await this.open();
-    if (last) account.store.dispatch(carryOver(last));
-    this.show(account);
+    return this.inTurn(async () => {
+      const credentials = await whoIsNext();
+      if (credentials?.token === this.credentials?.token) return;
+
+      const last = this.account?.store.getState();
+      this.stop();
+      this.credentials = credentials;
+      const account = await this.open();
+      if (last) carryOver?.(last, account);
+      this.show(account);
+    });
+  }
+
+  /** Two switches that overlapped would leave an account open that nothing closes. */
+  private inTurn(change: () => Promise<void>): Promise<void> {
+    this.lastSwitch = this.lastSwitch.then(change, change);
+    return this.lastSwitch;
   }
 
   private show(account: Account): void {
