@@ -1,13 +1,13 @@
 import type { Order, ReorderReport } from '@jabita/core/api/orders';
-import { TIMEOUT_MS } from '../services/http';
+import { isRefusal, TIMEOUT_MS } from '../services/http';
 import type { Outcome } from '../types/failure';
 import { AFRESH, asFailure } from './api';
 import { cartApi } from './cart-api';
+import { selectRecipients } from './catalog';
 import { chose } from './choices';
 import { selectIsOnline } from './connection';
 import { selectIsCartSaved } from './edits';
 import { ordersApi } from './orders-api';
-import { recipientsApi } from './recipients-api';
 import type { Store } from './store';
 
 export interface Reordered extends ReorderReport {
@@ -39,21 +39,30 @@ async function rereadCart({ dispatch }: Store): Promise<void> {
   await dispatch(cartApi.endpoints.cart.initiate(undefined, AFRESH));
 }
 
-/** Adds a past order to the cart, and addresses the cart as that order was. */
-export async function reorder(store: Store, order: Order): Promise<Outcome<Reordered>> {
+/**
+ * Adds a past order to the cart, and addresses the cart as that order was. It is `unanswered` when
+ * the lines may have been added, so that asking again could add them twice.
+ */
+export async function reorder(
+  store: Store,
+  order: Order,
+): Promise<Outcome<Reordered | 'unanswered'>> {
   // An edit sets an absolute quantity, so one sent afterwards would undo what was added.
   await cartEditsSent(store);
-  if (!selectIsCartSaved(store.getState()))
-    return { error: { code: selectIsOnline(store.getState()) ? 'timeout' : 'offline' } };
+  if (!selectIsOnline(store.getState())) return { error: { code: 'offline' } };
+  if (!selectIsCartSaved(store.getState())) return { error: { code: 'timeout' } };
 
   const { data, error } = await store.dispatch(ordersApi.endpoints.reorder.initiate(order.id));
-  if (error) return { error: asFailure(error) };
+  if (error && isRefusal(asFailure(error))) return { error: asFailure(error) };
 
-  const recipients = recipientsApi.endpoints.recipients.select()(store.getState()).data;
+  const recipients = selectRecipients(store.getState());
   const recipient = recipients?.find(({ id }) => id === order.recipientId);
   store.dispatch(
     chose({ recipientId: order.recipientId, provinceId: (recipient ?? order).provinceId }),
   );
-  await rereadCart(store);
+  const rereading = rereadCart(store);
+  if (!data) return { data: 'unanswered' };
+
+  await rereading;
   return { data: { ...data, isRecipientGone: recipients !== undefined && !recipient } };
 }

@@ -32,14 +32,21 @@ export function Reorder({ order, children }: Props): ReactNode {
     navigation.popTo('Tabs', { screen: 'Cart' });
   }
 
+  function leadToCheck(): void {
+    say(t('tracking.reorder.unanswered'));
+    if (navigation.isFocused()) openCart();
+  }
+
   async function start(): Promise<void> {
     if (busy) return;
     setBusy(true);
     const { data, error } = await reorder(account.store, order);
     setBusy(false);
+    if (error) return sayFailure(error);
+    if (data === 'unanswered') return leadToCheck();
+
     setChanges(data);
-    if (error) sayFailure(error);
-    else if (!isAsBefore(data)) setAreChangesOpen(true);
+    if (!isAsBefore(data)) setAreChangesOpen(true);
     else if (navigation.isFocused()) openCart();
     else say(t('tracking.reorder.added'));
   }
