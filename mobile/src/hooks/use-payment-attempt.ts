@@ -1,12 +1,13 @@
 import type { HostedPayment } from '@jabita/core/api/payments';
 import { asFailure } from '../store/api';
+import { handoverBegan, handoverEnded } from '../store/handover';
 import { openAttempt, useOpenAttemptMutation } from '../store/payment-api';
-import { useAppDispatch } from '../store/store';
+import { useAppDispatch, useAppSelector } from '../store/store';
 import type { Failure } from '../types/failure';
 import { useShell } from './use-shell';
 import { useShowHostedPage } from './use-show-hosted-page';
 
-interface Attempt {
+interface PaymentAttempt {
   isOpening: boolean;
   page?: HostedPayment;
   failure?: Failure;
@@ -18,15 +19,18 @@ export function useStartPayment(): (orderId: string) => Promise<void> {
   const dispatch = useAppDispatch();
   const showHostedPage = useShowHostedPage();
   return async (orderId) => {
+    dispatch(handoverBegan(orderId));
     const { data: page } = await dispatch(openAttempt(orderId, { fixedCacheKey: orderId }));
     // A browser is about to leave the app, and would drop a write that is under way.
     await account.saved();
-    if (page) showHostedPage(orderId, page);
+    if (page) await showHostedPage(orderId, page);
+    dispatch(handoverEnded());
   };
 }
 
 /** The order's last attempt since the app started, whichever screen opened it. */
-export function useLastAttempt(orderId: string): Attempt {
-  const [, { isLoading, data, error }] = useOpenAttemptMutation({ fixedCacheKey: orderId });
-  return { isOpening: isLoading, page: data, failure: error && asFailure(error) };
+export function useLastAttempt(orderId: string): PaymentAttempt {
+  const isOpening = useAppSelector((state) => state.handover === orderId);
+  const [, { data, error }] = useOpenAttemptMutation({ fixedCacheKey: orderId });
+  return { isOpening, page: data, failure: error && asFailure(error) };
 }

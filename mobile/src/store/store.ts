@@ -13,10 +13,11 @@ import { choices } from './choices';
 import { connection } from './connection';
 import { device } from './device';
 import { edits } from './edits';
+import { handover } from './handover';
 import { keepOutdated } from './saving/keep-outdated';
 import { toast } from './toast';
 
-const reducer = combineSlices(api, checkout, choices, connection, device, edits, toast);
+const reducer = combineSlices(api, checkout, choices, connection, device, edits, handover, toast);
 
 export type State = ReturnType<typeof reducer>;
 export type Dispatch = ThunkDispatch<State, StoreServices, UnknownAction>;
