@@ -29,13 +29,12 @@ export function StraySheet({ order, sheet, draft, onDraft, onDone }: TaskProps):
   const { t, money } = useWording();
   const { say, sayFailure } = useToast();
   const [record, saving] = useRecordStrayTransferMutation();
-  const [currency, setCurrency] = useState(order.currency);
   const [hasTried, setHasTried] = useState(false);
+  const currency = draft.currency ?? order.currency;
   const amount = readAmount(draft.text, currency);
 
   function type(text: string): void {
-    onDraft({ text });
-    setCurrency(currencyNamedIn(text) ?? currency);
+    onDraft({ text, currency: currencyNamedIn(text) ?? currency });
   }
 
   async function confirm(): Promise<void> {
@@ -67,7 +66,7 @@ export function StraySheet({ order, sheet, draft, onDraft, onDone }: TaskProps):
         label={t('common.currency')}
         options={CURRENCIES.map((value) => ({ value, label: t(`common.currencies.${value}`) }))}
         value={currency}
-        onChange={setCurrency}
+        onChange={(chosen) => onDraft({ currency: chosen })}
       />
       <FailureNotice error={saving.error} />
       <Button

@@ -1,4 +1,5 @@
 import type { Order } from '@jabita/core/api/orders';
+import type { Currency } from '@jabita/core/money';
 import type { OrderStatus } from '@jabita/core/order-status';
 import { createContext, use } from 'react';
 import type { SheetProps } from '../../../../components/ui/Sheet';
@@ -11,6 +12,7 @@ export type TaskKind =
 export interface Draft {
   text: string;
   photo?: PickedFile;
+  currency?: Currency;
   idempotencyKey?: string;
 }
 
