@@ -1,6 +1,7 @@
 import { shareOf } from './money';
 
 export const REFERRAL_POINTS = 500;
+export const CENTS_PER_POINT_EARNED = 100;
 
 export const POINTS_REASONS = ['order', 'redeem', 'referral', 'reversal'] as const;
 export type PointsReason = (typeof POINTS_REASONS)[number];
@@ -11,5 +12,5 @@ export function redeemablePoints(balance: number, subtotalCents: number): number
 }
 
 export function pointsEarnedBy(paidCents: number): number {
-  return shareOf(paidCents, 1, 100);
+  return shareOf(paidCents, 1, CENTS_PER_POINT_EARNED);
 }

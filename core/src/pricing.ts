@@ -48,3 +48,7 @@ export function totalsOf(purchase: Purchase): Totals {
     pointsEarned: pointsEarnedBy(totalCents),
   };
 }
+
+export function unitsIn(lines: { qty: number }[]): number {
+  return sumOf(lines, (line) => line.qty);
+}

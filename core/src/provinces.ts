@@ -22,3 +22,8 @@ export type ProvinceId = keyof typeof PROVINCE_NAMES;
 
 export const PROVINCE_IDS = Object.keys(PROVINCE_NAMES) as [ProvinceId, ...ProvinceId[]];
 export const CAPITAL: ProvinceId = 'la-habana';
+
+/** "Bayamo, Granma" */
+export function localityOf(address: { municipality: string; provinceId: ProvinceId }): string {
+  return `${address.municipality}, ${PROVINCE_NAMES[address.provinceId]}`;
+}

@@ -1,8 +1,7 @@
 import type { CartLine } from '@jabita/core/api/cart';
 import type { Product } from '@jabita/core/api/catalog';
 import { lineProblem } from '@jabita/core/cart';
-import { sumOf } from '@jabita/core/money';
-import { subtotalOf } from '@jabita/core/pricing';
+import { subtotalOf, unitsIn } from '@jabita/core/pricing';
 import { createSelector } from '@reduxjs/toolkit';
 import { withCartEdit, withFavoriteEdit } from './apply-edits';
 import { cartApi } from './cart-api';
@@ -40,7 +39,7 @@ export function selectQty(state: State, productId: string): number {
 }
 
 export function selectCartUnits(state: State): number {
-  return sumOf(selectCartLines(state), (line) => line.qty);
+  return unitsIn(selectCartLines(state));
 }
 
 export function selectSubtotal(state: State): number {

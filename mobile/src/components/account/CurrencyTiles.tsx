@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWording } from '../../i18n/wording';
 import { prefer, selectCurrency } from '../../store/profile';
 import { useAppDispatch, useAppSelector } from '../../store/store';
+import { currencyOptions } from '../forms/options';
 import { ChoiceTiles } from '../ui/ChoiceTiles';
 
 export function CurrencyTiles(): ReactNode {
@@ -10,10 +11,7 @@ export function CurrencyTiles(): ReactNode {
   return (
     <ChoiceTiles
       label={t('common.currency')}
-      options={[
-        { value: 'EUR', label: t('common.currencies.EUR'), icon: 'logo-euro' },
-        { value: 'USD', label: t('common.currencies.USD'), icon: 'logo-usd' },
-      ]}
+      options={currencyOptions(t)}
       value={useAppSelector(selectCurrency)}
       onChange={(currency) => dispatch(prefer({ currency }))}
     />

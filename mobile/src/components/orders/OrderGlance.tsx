@@ -1,5 +1,5 @@
 import type { Order } from '@jabita/core/api/orders';
-import { sumOf } from '@jabita/core/money';
+import { unitsIn } from '@jabita/core/pricing';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../i18n/wording';
@@ -23,7 +23,7 @@ export function OrderGlance({ order, chevron }: { order: Order; chevron: IconNam
       </Row>
       <View style={styles.amounts}>
         <Text variant="small" color="textMuted">
-          {t('order.products', { count: sumOf(order.items, (item) => item.qty) })}
+          {t('order.products', { count: unitsIn(order.items) })}
         </Text>
         <Text variant="section">{money(order.totalCents, order.currency)}</Text>
       </View>

@@ -1,5 +1,5 @@
 import type { Order } from '@jabita/core/api/orders';
-import { sumOf } from '@jabita/core/money';
+import { unitsIn } from '@jabita/core/pricing';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWording } from '../../i18n/wording';
@@ -40,7 +40,7 @@ export function OrderLines({ order }: { order: Order }): ReactNode {
         </Row>
       ))}
       <Divider />
-      <TotalsList totals={order} units={sumOf(items, (item) => item.qty)} currency={currency} />
+      <TotalsList totals={order} units={unitsIn(items)} currency={currency} />
     </Column>
   );
 }

@@ -1,9 +1,8 @@
-import { PROVINCE_NAMES } from '@jabita/core/provinces';
 import type { ReactNode } from 'react';
 import { Pill } from '../../../components/ui/Pill';
-import { selectProvinceId } from '../../../store/catalog';
+import { selectProvinceName } from '../../../store/catalog';
 import { useAppSelector } from '../../../store/store';
 
 export function Destination(): ReactNode {
-  return <Pill icon="location" label={PROVINCE_NAMES[useAppSelector(selectProvinceId)]} />;
+  return <Pill icon="location" label={useAppSelector(selectProvinceName)} />;
 }

@@ -6,13 +6,13 @@ import { Page } from '../../../components/ui/Page';
 import { DeliveryCard } from './DeliveryCard';
 import { FlaggedLines } from './FlaggedLines';
 import { MethodCard } from './MethodCard';
-import { RecipientCard } from './RecipientCard';
+import { RecipientPicker } from './RecipientPicker';
 
 /** Locked while the order is being sent, when a change would no longer count. */
 export function CheckoutForm({ isLocked }: { isLocked: boolean }): ReactNode {
   return (
     <Page>
-      <RecipientCard />
+      <RecipientPicker />
       <PausedNotice />
       <FlaggedLines />
       <DeliveryCard />

@@ -10,7 +10,7 @@ import { useOrderUntilPaid } from '../../../hooks/use-order-until-paid';
 import { useWording } from '../../../i18n/wording';
 import type { ScreenProps } from '../../../types/routes';
 import { ConfirmationHero } from './ConfirmationHero';
-import { OrderFacts } from './OrderFacts';
+import { ReceiptCard } from './ReceiptCard';
 
 export function ConfirmationScreen({ route, navigation }: ScreenProps<'Confirmation'>): ReactNode {
   const { orderId } = route.params;
@@ -22,7 +22,7 @@ export function ConfirmationScreen({ route, navigation }: ScreenProps<'Confirmat
       <Loaded query={query} headerMeanwhile={<TopBar title={t('screens.Confirmation')} />}>
         {(order) => (
           <Page hero={<ConfirmationHero status={order.status} />}>
-            <OrderFacts order={order} />
+            <ReceiptCard order={order} />
             <UnpaidOrderCard order={order} />
             <Button
               kind={isUnpaid(order.status) ? 'secondary' : 'primary'}

@@ -9,7 +9,7 @@ import { Divider } from '../../../components/ui/Divider';
 import { Tappable } from '../../../components/ui/Tappable';
 import { layout } from '../../../theme/layout';
 import { space } from '../../../theme/tokens';
-import { OrderFacts } from './OrderFacts';
+import { DeliveryDetails } from './DeliveryDetails';
 
 export function ContentsCard({ order }: { order: Order }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -24,7 +24,7 @@ export function ContentsCard({ order }: { order: Order }): ReactNode {
           <Column style={layout.padded}>
             <OrderLines order={order} />
             <Divider />
-            <OrderFacts order={order} />
+            <DeliveryDetails order={order} />
           </Column>
         </>
       )}

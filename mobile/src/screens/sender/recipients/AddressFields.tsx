@@ -1,14 +1,12 @@
 import { MUNICIPALITIES } from '@jabita/core/municipalities';
-import { PROVINCE_IDS, PROVINCE_NAMES } from '@jabita/core/provinces';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormPicker } from '../../../components/forms/FormPicker';
 import { FormText } from '../../../components/forms/FormText';
+import { PROVINCE_OPTIONS } from '../../../components/forms/options';
 import { Card } from '../../../components/ui/Card';
 import { useWording } from '../../../i18n/wording';
 import type { RecipientFields } from './use-recipient-form';
-
-const PROVINCES = PROVINCE_IDS.map((id) => ({ value: id, label: PROVINCE_NAMES[id] }));
 
 export function AddressFields({
   form: { control, setValue },
@@ -23,7 +21,7 @@ export function AddressFields({
         control={control}
         name="provinceId"
         label={t('common.province')}
-        options={PROVINCES}
+        options={PROVINCE_OPTIONS}
         onChanged={() => setValue('municipality', '', { shouldDirty: true })}
       />
       <FormPicker

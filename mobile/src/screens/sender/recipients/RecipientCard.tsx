@@ -1,6 +1,6 @@
 import type { Recipient } from '@jabita/core/api/recipients';
 import { formatCubanPhone } from '@jabita/core/phone';
-import { PROVINCE_NAMES } from '@jabita/core/provinces';
+import { localityOf } from '@jabita/core/provinces';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
@@ -22,7 +22,7 @@ interface Props {
 
 export function RecipientCard({ recipient, onEdit, onDelete }: Props): ReactNode {
   const { t } = useWording();
-  const { fullName: name, street, municipality, provinceId, phone, isDefault } = recipient;
+  const { fullName: name, street, phone, isDefault } = recipient;
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <Row gap="md" style={styles.address}>
@@ -38,7 +38,7 @@ export function RecipientCard({ recipient, onEdit, onDelete }: Props): ReactNode
             {street}
           </Text>
           <Text variant="small" color="textSoft">
-            {municipality}, {PROVINCE_NAMES[provinceId]}
+            {localityOf(recipient)}
           </Text>
           <Text variant="small" color="textSoft">
             {formatCubanPhone(phone)}

@@ -1,3 +1,4 @@
+import { CENTS_PER_POINT_EARNED } from '@jabita/core/points';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Loaded } from '../../../components/states/Loaded';
@@ -19,8 +20,6 @@ import { FriendLine } from './FriendLine';
 import { InviteCard } from './InviteCard';
 import { LedgerLine } from './LedgerLine';
 import { PagedSection } from './PagedSection';
-
-const CENTS_PER_POINT_EARNED = 100;
 
 export function RewardsScreen(): ReactNode {
   const { t, money } = useWording();

@@ -13,13 +13,13 @@ import { useWording } from '../../../i18n/wording';
 import { selectKnownOrder } from '../../../store/staff-orders';
 import { useStaffOrderQuery } from '../../../store/staff-orders-api';
 import { useAppSelector } from '../../../store/store';
+import { AddressCard } from './AddressCard';
 import { HistoryCard } from './HistoryCard';
 import { MoneyCard } from './MoneyCard';
 import { stepFrom } from './next-step';
 import { NextStepButton } from './NextStepButton';
 import { OrderActions } from './OrderActions';
 import { usePrint } from './paper/use-print';
-import { RecipientCard } from './RecipientCard';
 import { SenderCard } from './SenderCard';
 import { StatusCard } from './StatusCard';
 
@@ -55,7 +55,7 @@ export function OrderPane({ orderId, isBesideList }: Props): ReactNode {
         {(known) => (
           <Page refreshControl={<PullToRefresh query={query} />}>
             <StatusCard order={known} />
-            <RecipientCard order={known} />
+            <AddressCard order={known} />
             <Card title={t('staffOrders.lines')}>
               <OrderLines order={known} />
             </Card>

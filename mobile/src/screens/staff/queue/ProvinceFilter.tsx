@@ -1,5 +1,6 @@
-import { PROVINCE_IDS, PROVINCE_NAMES, type ProvinceId } from '@jabita/core/provinces';
+import { PROVINCE_NAMES, type ProvinceId } from '@jabita/core/provinces';
 import { useState, type ReactNode } from 'react';
+import { PROVINCE_OPTIONS } from '../../../components/forms/options';
 import { Icon } from '../../../components/ui/Icon';
 import { OptionSheet } from '../../../components/ui/OptionSheet';
 import { Tappable } from '../../../components/ui/Tappable';
@@ -9,8 +10,6 @@ import { layout } from '../../../theme/layout';
 import { themedStyles } from '../../../theme/theme';
 import { radius, space } from '../../../theme/tokens';
 import type { Queue } from './use-queue';
-
-const PROVINCES = PROVINCE_IDS.map((value) => ({ value, label: PROVINCE_NAMES[value] }));
 
 export function ProvinceFilter({ queue: { province, setProvince } }: { queue: Queue }): ReactNode {
   const styles = useStyles();
@@ -35,7 +34,7 @@ export function ProvinceFilter({ queue: { province, setProvince } }: { queue: Qu
         title={t('common.province')}
         visible={isOpen}
         onClose={() => setIsOpen(false)}
-        options={[{ value: 'all', label: t('common.allProvinces') }, ...PROVINCES]}
+        options={[{ value: 'all', label: t('common.allProvinces') }, ...PROVINCE_OPTIONS]}
         value={province ?? 'all'}
         onChange={(chosen) => setProvince(chosen === 'all' ? undefined : chosen)}
       />

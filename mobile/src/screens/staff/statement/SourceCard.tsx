@@ -1,5 +1,6 @@
-import { CURRENCIES, type Currency } from '@jabita/core/money';
+import type { Currency } from '@jabita/core/money';
 import type { ReactNode } from 'react';
+import { currencyOptions } from '../../../components/forms/options';
 import { TablePicker } from '../../../components/tables/TablePicker';
 import { Card } from '../../../components/ui/Card';
 import { ChoiceTiles } from '../../../components/ui/ChoiceTiles';
@@ -25,12 +26,7 @@ export function SourceCard({ source: { currency, file }, disabled, onChange }: P
     <Card title={t('staffPayments.statement.currency')}>
       <ChoiceTiles
         label={t('common.currency')}
-        options={CURRENCIES.map((value) => ({
-          value,
-          label: t(`common.currencies.${value}`),
-          icon: value === 'EUR' ? 'logo-euro' : 'logo-usd',
-          disabled,
-        }))}
+        options={currencyOptions(t).map((option) => ({ ...option, disabled }))}
         value={currency}
         onChange={(chosen) => onChange({ currency: chosen })}
       />

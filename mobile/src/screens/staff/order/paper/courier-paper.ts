@@ -2,9 +2,9 @@ import type { Order } from '@jabita/core/api/orders';
 import type { Address } from '@jabita/core/api/recipients';
 import { CUBA_ZONE, formatDayAndTime, type Moment } from '@jabita/core/dates';
 import { html, type Html } from '@jabita/core/html';
-import { sumOf } from '@jabita/core/money';
 import { formatCubanPhone } from '@jabita/core/phone';
-import { PROVINCE_NAMES } from '@jabita/core/provinces';
+import { unitsIn } from '@jabita/core/pricing';
+import { localityOf } from '@jabita/core/provinces';
 import type { Wording } from '../../../../i18n/wording';
 import { PAPER_STYLE } from './paper-style';
 import { linesToCarry, pickListOf, type PickLine } from './pick-list';
@@ -24,7 +24,7 @@ function checklist(lines: PickLine[], { t, nameOf }: Wording): Html {
         <td class="narrow">${line.keepCold && html`<b class="tag">${t('staffPaper.cold')}</b>`}</td>
       </tr>`,
   );
-  const units = t('staffPaper.units', { count: sumOf(lines, (line) => line.qty) });
+  const units = t('staffPaper.units', { count: unitsIn(lines) });
   return html`<table>
     <caption>
       ${units}
@@ -34,11 +34,10 @@ function checklist(lines: PickLine[], { t, nameOf }: Wording): Html {
 }
 
 function directions(address: Address, { t }: Wording): Html {
-  const { fullName, phone, street, municipality, provinceId, references, altName, altPhone } =
-    address;
+  const { fullName, phone, street, references, altName, altPhone } = address;
   const second = [altName, altPhone && formatCubanPhone(altPhone)].filter(Boolean).join(' · ');
   return html`<p class="name"><b>${fullName}</b><br />${formatCubanPhone(phone)}</p>
-    <p>${street}<br /><b>${municipality}, ${PROVINCE_NAMES[provinceId]}</b></p>
+    <p>${street}<br /><b>${localityOf(address)}</b></p>
     ${references && html`<p>${references}</p>`}
     ${second && html`<p>${t('staffOrders.secondContact')}: ${second}</p>`}`;
 }

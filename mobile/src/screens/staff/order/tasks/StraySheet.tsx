@@ -1,8 +1,9 @@
-import { CURRENCIES, type Currency } from '@jabita/core/money';
+import type { Currency } from '@jabita/core/money';
 import { currencyNamedIn, parseAmount } from '@jabita/core/typed-amount';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { FailureNotice } from '../../../../components/forms/FailureNotice';
+import { currencyOptions } from '../../../../components/forms/options';
 import { Button } from '../../../../components/ui/Button';
 import { ChoiceTiles } from '../../../../components/ui/ChoiceTiles';
 import { Field } from '../../../../components/ui/Field';
@@ -62,9 +63,9 @@ export function StraySheet({ order, sheet, draft, onDraft, onDone }: TaskProps):
         onChangeText={type}
         error={hasTried && 'problem' in amount ? t(amount.problem) : undefined}
       />
-      <ChoiceTiles<Currency>
+      <ChoiceTiles
         label={t('common.currency')}
-        options={CURRENCIES.map((value) => ({ value, label: t(`common.currencies.${value}`) }))}
+        options={currencyOptions(t)}
         value={currency}
         onChange={(chosen) => onDraft({ currency: chosen })}
       />

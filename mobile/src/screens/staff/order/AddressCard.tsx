@@ -1,5 +1,5 @@
 import type { Order } from '@jabita/core/api/orders';
-import { PROVINCE_NAMES } from '@jabita/core/provinces';
+import { localityOf, PROVINCE_NAMES } from '@jabita/core/provinces';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/ui/Card';
@@ -9,25 +9,24 @@ import { Text } from '../../../components/ui/Text';
 import { useWording } from '../../../i18n/wording';
 import { ContactRow } from './ContactRow';
 
-export function RecipientCard({ order }: { order: Order }): ReactNode {
+export function AddressCard({ order }: { order: Order }): ReactNode {
   const { t } = useWording();
   const { addressSnapshot: address, courierNote, number } = order;
-  const province = PROVINCE_NAMES[order.provinceId];
 
   if (!address) {
     return (
       <Card title={t('staffOrders.recipient')}>
-        <Text>{province}</Text>
+        <Text>{PROVINCE_NAMES[order.provinceId]}</Text>
         <Notice tone="info" icon="information-circle" text={t('staffOrders.anonymized')} />
       </Card>
     );
   }
-  const { fullName, phone, street, municipality, references, altName, altPhone } = address;
+  const { fullName, phone, street, references, altName, altPhone } = address;
   return (
     <Card title={t('staffOrders.recipient')}>
       <ContactRow name={fullName} phone={phone} orderNumber={number} />
       <View>
-        <Text selectable>{`${street}\n${municipality}, ${province}`}</Text>
+        <Text selectable>{`${street}\n${localityOf(address)}`}</Text>
         {Boolean(references) && (
           <Text variant="small" color="textMuted">
             {references}

@@ -1,6 +1,6 @@
 import type { Order } from '@jabita/core/api/orders';
-import { sumOf } from '@jabita/core/money';
 import { isClosed, isUnpaid } from '@jabita/core/order-status';
+import { unitsIn } from '@jabita/core/pricing';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { arrivalOf } from '../../../components/orders/order-words';
@@ -13,7 +13,7 @@ import { useNow } from '../../../hooks/use-now';
 import { useWording } from '../../../i18n/wording';
 import { Fact } from './Fact';
 
-export function OrderFacts({ order }: { order: Order }): ReactNode {
+export function ReceiptCard({ order }: { order: Order }): ReactNode {
   const wording = useWording();
   const { t, money } = wording;
   const now = useNow();
@@ -46,7 +46,7 @@ export function OrderFacts({ order }: { order: Order }): ReactNode {
       {!isUnpaid(status) && (
         <Fact
           icon="bag-handle"
-          label={t('order.products', { count: sumOf(order.items, (item) => item.qty) })}
+          label={t('order.products', { count: unitsIn(order.items) })}
           value={money(order.totalCents, order.currency)}
         />
       )}

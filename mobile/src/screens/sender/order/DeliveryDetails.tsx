@@ -1,7 +1,7 @@
 import type { Order } from '@jabita/core/api/orders';
 import type { Address } from '@jabita/core/api/recipients';
 import { formatCubanPhone } from '@jabita/core/phone';
-import { PROVINCE_NAMES } from '@jabita/core/provinces';
+import { localityOf } from '@jabita/core/provinces';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
@@ -9,14 +9,13 @@ import type { Translate } from '../../../i18n/translate';
 import { useWording } from '../../../i18n/wording';
 
 function addressText(t: Translate, address: Address): string {
-  const { fullName, phone, street, municipality, provinceId, references, altName, altPhone } =
-    address;
+  const { fullName, phone, street, references, altName, altPhone } = address;
   const contact = [altName, altPhone && formatCubanPhone(altPhone)].filter(Boolean).join(', ');
   return [
     fullName,
     formatCubanPhone(phone),
     street,
-    `${municipality}, ${PROVINCE_NAMES[provinceId]}`,
+    localityOf(address),
     references,
     contact && t('tracking.details.ifAway', { contact }),
   ]
@@ -25,7 +24,7 @@ function addressText(t: Translate, address: Address): string {
 }
 
 /** Where the order goes and how it is paid, as they were when it was placed. */
-export function OrderFacts({ order }: { order: Order }): ReactNode {
+export function DeliveryDetails({ order }: { order: Order }): ReactNode {
   const { t } = useWording();
   const facts = [
     ['address', order.addressSnapshot && addressText(t, order.addressSnapshot)],

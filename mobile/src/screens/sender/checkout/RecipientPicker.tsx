@@ -1,27 +1,27 @@
 import type { Recipient } from '@jabita/core/api/recipients';
-import { PROVINCE_NAMES } from '@jabita/core/provinces';
+import { localityOf } from '@jabita/core/provinces';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { LinkCard } from '../../../components/ui/LinkCard';
 import { OptionSheet } from '../../../components/ui/OptionSheet';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useWording } from '../../../i18n/wording';
-import { selectProvinceId, selectRecipients } from '../../../store/catalog';
+import { selectProvinceName, selectRecipients } from '../../../store/catalog';
 import { selectRecipient } from '../../../store/checkout-purchase';
 import { chose } from '../../../store/choices';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
 
-function addressOf({ street, municipality, provinceId }: Recipient): string {
-  return `${street}\n${municipality}, ${PROVINCE_NAMES[provinceId]}`;
+function addressOf(recipient: Recipient): string {
+  return `${recipient.street}\n${localityOf(recipient)}`;
 }
 
-export function RecipientCard(): ReactNode {
+export function RecipientPicker(): ReactNode {
   const { t } = useWording();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const recipients = useAppSelector(selectRecipients) ?? [];
   const recipient = useAppSelector(selectRecipient);
-  const province = PROVINCE_NAMES[useAppSelector(selectProvinceId)];
+  const province = useAppSelector(selectProvinceName);
   const [isChoosing, setIsChoosing] = useState(false);
   const hasAny = recipients.length > 0;
   const whyNobody = t(`checkout.recipient.${hasAny ? 'noneIn' : 'noneYet'}`, { province });
