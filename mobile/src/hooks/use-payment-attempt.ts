@@ -1,16 +1,15 @@
 import type { HostedPayment } from '@jabita/core/api/payments';
-import { asFailure } from '../store/api';
 import { handoverBegan, handoverEnded } from '../store/handover';
 import { openAttempt, useOpenAttemptMutation } from '../store/payment-api';
 import { useAppDispatch, useAppSelector } from '../store/store';
-import type { Failure } from '../types/failure';
+import type { Query } from '../types/query';
 import { useShell } from './use-shell';
 import { useShowHostedPage } from './use-show-hosted-page';
 
 interface PaymentAttempt {
   isOpening: boolean;
   page?: HostedPayment;
-  failure?: Failure;
+  error: Query['error'];
 }
 
 /** Only a tap opens an attempt, and never an address: Back and reload must not start another. */
@@ -32,5 +31,5 @@ export function useStartPayment(): (orderId: string) => Promise<void> {
 export function useLastAttempt(orderId: string): PaymentAttempt {
   const isOpening = useAppSelector((state) => state.handover === orderId);
   const [, { data, error }] = useOpenAttemptMutation({ fixedCacheKey: orderId });
-  return { isOpening, page: data, failure: error && asFailure(error) };
+  return { isOpening, page: data, error };
 }

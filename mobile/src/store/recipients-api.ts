@@ -28,6 +28,12 @@ async function save(http: Http, { values, id, isRetry }: Saving): Promise<Outcom
   );
 }
 
+async function remove(http: Http, id: string): Promise<Outcome<null>> {
+  const { error } = await http({ method: 'DELETE', url: `/recipients/${id}` });
+  // Not found is as good as deleted: an earlier answer was lost, or another phone did it.
+  return error && error.code !== 'not_found' ? { error } : { data: null };
+}
+
 export const recipientsApi = api.injectEndpoints({
   endpoints: (build) => ({
     recipients: build.query<Recipient[], void>({
@@ -38,8 +44,8 @@ export const recipientsApi = api.injectEndpoints({
       queryFn: withHttp(save),
       invalidatesTags: ['Recipients'],
     }),
-    removeRecipient: build.mutation<unknown, string>({
-      query: (id) => ({ method: 'DELETE', url: `/recipients/${id}` }),
+    removeRecipient: build.mutation<null, string>({
+      queryFn: withHttp(remove),
       invalidatesTags: ['Recipients'],
     }),
   }),

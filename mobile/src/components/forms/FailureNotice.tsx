@@ -1,12 +1,17 @@
-import type { SerializedError } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
 import { useWording } from '../../i18n/wording';
 import { asFailure } from '../../store/api';
-import type { Failure } from '../../types/failure';
+import type { Query } from '../../types/query';
 import { Notice } from '../ui/Notice';
 
-/** Why a mutation failed, beside the button that tries it again. */
-export function FailureNotice({ error }: { error?: Failure | SerializedError }): ReactNode {
-  const { failureText } = useWording();
-  return error && <Notice tone="danger" text={failureText(asFailure(error))} />;
+interface Props {
+  error: Query['error'];
+  /** Left out where the button that failed stands beside it. */
+  onRetry?: () => unknown;
+}
+
+export function FailureNotice({ error, onRetry }: Props): ReactNode {
+  const { t, failureText } = useWording();
+  const retry = onRetry && { label: t('common.tryAgain'), onPress: () => onRetry() };
+  return error && <Notice tone="danger" text={failureText(asFailure(error))} action={retry} />;
 }

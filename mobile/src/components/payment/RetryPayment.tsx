@@ -4,21 +4,21 @@ import { useLastAttempt, useStartPayment } from '../../hooks/use-payment-attempt
 import { useWording } from '../../i18n/wording';
 import { selectIsOnline } from '../../store/connection';
 import { useAppSelector } from '../../store/store';
+import { FailureNotice } from '../forms/FailureNotice';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
 export function RetryPayment({ order }: { order: Order }): ReactNode {
-  const { t, money, failureText } = useWording();
+  const { t, money } = useWording();
   const isOnline = useAppSelector(selectIsOnline);
   const startPayment = useStartPayment();
-  const { isOpening, failure } = useLastAttempt(order.id);
+  const { isOpening, error } = useLastAttempt(order.id);
 
   if (isOpening) return <Button busy label={t('payment.opening')} />;
   return (
     <>
-      {failure ? (
-        <Notice tone="danger" text={failureText(failure)} />
+      {error ? (
+        <FailureNotice error={error} />
       ) : (
         <Text>{t(order.status === 'payment_failed' ? 'payment.failed' : 'payment.awaited')}</Text>
       )}

@@ -2,12 +2,11 @@ import type { Order } from '@jabita/core/api/orders';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useWording } from '../../i18n/wording';
-import { asFailure } from '../../store/api';
 import { useTransferInstructionsQuery } from '../../store/payment-api';
 import { themedStyles, useColors } from '../../theme/theme';
 import { radius, space } from '../../theme/tokens';
+import { FailureNotice } from '../forms/FailureNotice';
 import { Column } from '../ui/Column';
-import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { CopyRow } from './CopyRow';
 import { transferRows } from './transfer-rows';
@@ -15,16 +14,12 @@ import { transferRows } from './transfer-rows';
 export function TransferDetails({ order }: { order: Order }): ReactNode {
   const styles = useStyles();
   const { link } = useColors();
-  const { t, language, failureText } = useWording();
+  const { t, language } = useWording();
   const { currentData: instructions, error, refetch } = useTransferInstructionsQuery(order.id);
 
   if (!instructions) {
     return error ? (
-      <Notice
-        tone="danger"
-        text={failureText(asFailure(error))}
-        action={{ label: t('common.tryAgain'), onPress: () => void refetch() }}
-      />
+      <FailureNotice error={error} onRetry={refetch} />
     ) : (
       <ActivityIndicator color={link} aria-label={t('common.loading')} />
     );

@@ -4,9 +4,9 @@ import { pickTable } from '../../services/pick-table';
 import { layout } from '../../theme/layout';
 import type { Failure } from '../../types/failure';
 import type { PickedFile } from '../../types/picked-file';
+import { FailureNotice } from '../forms/FailureNotice';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
-import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function TablePicker({ file, disabled, onChange }: Props): ReactNode {
-  const { t, failureText } = useWording();
+  const { t } = useWording();
   const [failure, setFailure] = useState<Failure>();
 
   async function pick(): Promise<void> {
@@ -37,7 +37,7 @@ export function TablePicker({ file, disabled, onChange }: Props): ReactNode {
           </Text>
         </Row>
       )}
-      {failure && <Notice tone="danger" text={failureText(failure)} />}
+      <FailureNotice error={failure} />
       <Button
         kind={file ? 'secondary' : 'primary'}
         icon="folder-open-outline"

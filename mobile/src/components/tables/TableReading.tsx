@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { asFailure } from '../../store/api';
-import { space } from '../../theme/tokens';
 import type { Query } from '../../types/query';
 import { Skeleton } from '../states/Skeleton';
+import { Unpadded } from '../ui/Unpadded';
 import { TableFailure } from './TableFailure';
 
 /** For the query: an upload that a weak connection keeps cutting would be sent without end. */
@@ -13,12 +12,10 @@ export const RETRIED_BY_HAND = { refetchOnReconnect: false };
 export function TableReading({ query }: { query: Query }): ReactNode {
   if (query.isFetching && !query.currentData) {
     return (
-      <View style={styles.unpadded}>
+      <Unpadded>
         <Skeleton />
-      </View>
+      </Unpadded>
     );
   }
   return query.error && <TableFailure failure={asFailure(query.error)} onRetry={query.refetch} />;
 }
-
-const styles = StyleSheet.create({ unpadded: { margin: -space.lg } });

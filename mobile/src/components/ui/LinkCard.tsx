@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '../../theme/colors';
-import { layout } from '../../theme/layout';
 import { space } from '../../theme/tokens';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Text } from './Text';
+import { TitleAndDetail } from './TitleAndDetail';
 
 interface Props {
   icon: IconName;
@@ -21,14 +20,7 @@ export function LinkCard({ icon, tone, title, detail, onPress }: Props): ReactNo
   return (
     <Card onPress={onPress} style={styles.card}>
       <IconTile icon={icon} tone={tone} />
-      <View style={layout.fill}>
-        <Text variant="strong">{title}</Text>
-        {detail !== undefined && (
-          <Text variant="small" color="textMuted">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <TitleAndDetail title={title} detail={detail} />
       <Icon name="chevron-forward" color="textMuted" />
     </Card>
   );

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
 import { iconSize, radius, size, space } from '../../theme/tokens';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { TitleAndDetail } from './TitleAndDetail';
 
 interface Props {
   label: string;
@@ -25,14 +24,7 @@ export function ToggleRow({ label, detail, value, disabled, onChange }: Props): 
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={layout.fill}>
-        <Text variant="strong">{label}</Text>
-        {detail !== undefined && (
-          <Text variant="small" color="textMuted">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <TitleAndDetail title={label} detail={detail} />
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={styles.knob} />
       </View>

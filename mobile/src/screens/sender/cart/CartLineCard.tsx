@@ -1,7 +1,7 @@
 import type { CartLine } from '@jabita/core/api/cart';
 import { priceIn } from '@jabita/core/pricing';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CartStepper } from '../../../components/catalog/CartStepper';
 import { LineProblemNotice } from '../../../components/catalog/LineProblemNotice';
 import { Card } from '../../../components/ui/Card';
@@ -10,6 +10,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { Thumbnail } from '../../../components/ui/Thumbnail';
+import { TitleAndDetail } from '../../../components/ui/TitleAndDetail';
 import { useWording } from '../../../i18n/wording';
 import { qtySet } from '../../../store/edits';
 import { selectCurrency } from '../../../store/profile';
@@ -31,12 +32,7 @@ export const CartLineCard = memo(function CartLineCard(line: CartLine): ReactNod
         <Thumbnail url={product.imageUrls[0]} size="lg" />
         <Column gap="xs" style={layout.fill}>
           <Row gap="xs" style={styles.top}>
-            <View style={layout.fill}>
-              <Text variant="strong">{name}</Text>
-              <Text variant="small" color="textMuted">
-                {product.unit} · {money(price, currency)}
-              </Text>
-            </View>
+            <TitleAndDetail title={name} detail={`${product.unit} · ${money(price, currency)}`} />
             <IconButton
               icon="trash-outline"
               color="textMuted"

@@ -1,11 +1,10 @@
 import type { Refund } from '@jabita/core/api/refunds';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconTile } from '../../../components/ui/IconTile';
 import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
+import { TitleAndDetail } from '../../../components/ui/TitleAndDetail';
 import { useWording } from '../../../i18n/wording';
-import { layout } from '../../../theme/layout';
 
 export function RefundRow({ refund }: { refund: Refund }): ReactNode {
   const { t, money, day } = useWording();
@@ -18,14 +17,10 @@ export function RefundRow({ refund }: { refund: Refund }): ReactNode {
       ) : (
         <IconTile icon="time" tone="warning" />
       )}
-      <View style={layout.fill}>
-        <Text variant="strong">
-          {t(`tracking.givenBack.reason.${reason}`, { amount: money(amountCents, currency) })}
-        </Text>
-        <Text variant="small" color="textMuted">
-          {t(`tracking.givenBack.state.${state}`, { day: sentAt ? day(sentAt) : '' })}
-        </Text>
-      </View>
+      <TitleAndDetail
+        title={t(`tracking.givenBack.reason.${reason}`, { amount: money(amountCents, currency) })}
+        detail={t(`tracking.givenBack.state.${state}`, { day: sentAt ? day(sentAt) : '' })}
+      />
     </Row>
   );
 }

@@ -27,8 +27,7 @@ export function RemovalDialog({ recipient, visible, onClose }: Props): ReactNode
 
   async function confirm(): Promise<void> {
     const answer = await remove(recipient.id);
-    // Not found is as good as deleted: an earlier answer was lost, or another phone did it.
-    if (answer.error && answer.error.code !== 'not_found') return;
+    if (answer.error) return;
     dispatch(recipientRemoved(recipient.id));
     close();
     say(t('recipients.deleted'));

@@ -1,6 +1,5 @@
 import { CENTS_PER_POINT_EARNED } from '@jabita/core/points';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Loaded } from '../../../components/states/Loaded';
 import { Pending } from '../../../components/states/Pending';
 import { PullToRefresh } from '../../../components/states/PullToRefresh';
@@ -9,12 +8,12 @@ import { Page } from '../../../components/ui/Page';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { TopBar } from '../../../components/ui/TopBar';
+import { Unpadded } from '../../../components/ui/Unpadded';
 import { useWording } from '../../../i18n/wording';
 import { useProfileQuery } from '../../../store/account-api';
 import { selectProfile } from '../../../store/profile';
 import { useFriendsInfiniteQuery, useLedgerInfiniteQuery } from '../../../store/rewards-api';
 import { useAppSelector } from '../../../store/store';
-import { space } from '../../../theme/tokens';
 import { BalanceHero } from './BalanceHero';
 import { FriendLine } from './FriendLine';
 import { InviteCard } from './InviteCard';
@@ -42,9 +41,9 @@ export function RewardsScreen(): ReactNode {
           >
             <InviteCard profile={profile} />
             {!lists.currentData ? (
-              <View style={styles.unpadded}>
+              <Unpadded>
                 <Pending query={lists} />
-              </View>
+              </Unpadded>
             ) : (
               <>
                 <PagedSection
@@ -72,5 +71,3 @@ export function RewardsScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ unpadded: { margin: -space.lg } });

@@ -16,9 +16,10 @@ export function CatalogTools(): ReactNode {
   const { sayFailure } = useToast();
   const [exportCatalog, { isLoading }] = useExportCatalogMutation();
 
-  async function download(): Promise<void> {
-    const { error } = await exportCatalog({ name: t('staffCatalog.exportName') });
-    if (error) sayFailure(error);
+  function download(): void {
+    exportCatalog({ name: t('staffCatalog.exportName') })
+      .unwrap()
+      .catch(sayFailure);
   }
 
   const tool = (icon: IconName, label: string, onPress: () => void, busy = false): ReactNode => (
@@ -32,7 +33,7 @@ export function CatalogTools(): ReactNode {
     <Card style={styles.tools}>
       {tool('map-outline', t('screens.Provinces'), () => navigation.navigate('Provinces'))}
       {tool('push-outline', t('staffCatalog.import'), () => navigation.navigate('CatalogImport'))}
-      {tool('download-outline', t('staffCatalog.export'), () => void download(), isLoading)}
+      {tool('download-outline', t('staffCatalog.export'), download, isLoading)}
     </Card>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
+import { TitleAndDetail } from '../../../components/ui/TitleAndDetail';
 import { TONES, type Tone } from '../../../theme/colors';
-import { layout } from '../../../theme/layout';
 
 interface Props {
   title: string;
@@ -16,14 +16,7 @@ interface Props {
 export function MoneyRow({ title, detail, amount, state, tone }: Props): ReactNode {
   return (
     <Row gap="md">
-      <View style={layout.fill}>
-        <Text>{title}</Text>
-        {detail !== undefined && (
-          <Text variant="small" color="textMuted">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <TitleAndDetail variant="body" title={title} detail={detail} />
       <View style={styles.end}>
         <Text variant="strong">{amount}</Text>
         <Text variant="label" color={TONES[tone].ink}>

@@ -1,24 +1,28 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Pending } from '../../../components/states/Pending';
 import { Signpost } from '../../../components/states/Signpost';
+import type { ButtonProps } from '../../../components/ui/Button';
+import { Unpadded } from '../../../components/ui/Unpadded';
 import { useWording } from '../../../i18n/wording';
-import { space } from '../../../theme/tokens';
 import type { Queue } from './use-queue';
 
 export function EmptyQueue({ queue }: { queue: Queue }): ReactNode {
   const { t } = useWording();
 
-  function seeAll(): void {
-    queue.setFilter('all');
-    queue.setProvince(undefined);
-  }
+  const seeAll: ButtonProps = {
+    kind: 'secondary',
+    label: t('staffQueue.seeAll'),
+    onPress() {
+      queue.setFilter('all');
+      queue.setProvince(undefined);
+    },
+  };
 
   if (!queue.orders) {
     return (
-      <View style={styles.unpadded}>
+      <Unpadded>
         <Pending query={queue.query} />
-      </View>
+      </Unpadded>
     );
   }
   if (queue.isSearching) {
@@ -27,7 +31,7 @@ export function EmptyQueue({ queue }: { queue: Queue }): ReactNode {
         icon="search"
         title={t('staffQueue.noMatch')}
         message={t('staffQueue.noMatchHint')}
-        action={{ kind: 'secondary', label: t('staffQueue.seeAll'), onPress: seeAll }}
+        action={seeAll}
       />
     );
   }
@@ -37,14 +41,7 @@ export function EmptyQueue({ queue }: { queue: Queue }): ReactNode {
       icon="file-tray-outline"
       title={t('staffQueue.empty')}
       message={t('staffQueue.emptyHint')}
-      action={
-        isFiltered
-          ? { kind: 'secondary', label: t('staffQueue.seeAll'), onPress: seeAll }
-          : undefined
-      }
+      action={isFiltered ? seeAll : undefined}
     />
   );
 }
-
-// The skeleton brings a page's padding of its own.
-const styles = StyleSheet.create({ unpadded: { margin: -space.lg } });
