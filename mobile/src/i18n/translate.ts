@@ -7,6 +7,7 @@ import { common } from './texts/common';
 import { errors, fields } from './texts/errors';
 import { order } from './texts/order';
 import { payment } from './texts/payment';
+import { photo } from './texts/photo';
 import { recipients } from './texts/recipients';
 import { rewards } from './texts/rewards';
 import { screens } from './texts/screens';
@@ -31,6 +32,7 @@ export const AREAS = {
   fields,
   order,
   payment,
+  photo,
   recipients,
   rewards,
   screens,

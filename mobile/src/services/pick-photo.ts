@@ -20,7 +20,7 @@ export function canPickFrom(source: PhotoSource): boolean {
   return source === 'library' || Platform.OS !== 'android' || Platform.Version >= ANDROID_10;
 }
 
-/** Neither, when the person backed out. A problem's words are `staffOrders.photoProblem.*`. */
+/** Neither, when the person backed out. */
 interface PhotoChoice {
   photo?: PickedFile;
   problem?: 'denied' | 'unreadable';

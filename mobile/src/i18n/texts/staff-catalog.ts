@@ -47,8 +47,6 @@ export const staffCatalog = bilingual(
     pictures: {
       title: 'Fotos',
       cover: 'Portada',
-      library: 'Elegir foto',
-      camera: 'Tomar foto',
       makeFirst: 'Poner de portada la foto %{place}',
       remove: 'Quitar la foto %{place}',
     },
@@ -130,8 +128,6 @@ export const staffCatalog = bilingual(
     pictures: {
       title: 'Pictures',
       cover: 'Cover',
-      library: 'Choose photo',
-      camera: 'Take photo',
       makeFirst: 'Make picture %{place} the cover',
       remove: 'Remove picture %{place}',
     },

@@ -53,13 +53,7 @@ export const staffOrders = bilingual(
       hint: 'Quien envía también lo verá.',
       empty: 'Escribe una nota o añade una foto.',
       saved: 'Guardado en el pedido',
-      camera: 'Tomar foto',
-      library: 'Elegir foto',
       removePhoto: 'Quitar la foto',
-    },
-    photoProblem: {
-      denied: 'Jabita no tiene permiso para usar la cámara. Dáselo en los ajustes del teléfono.',
-      unreadable: 'No pudimos leer esa foto. Prueba con otra, o guárdala como JPEG.',
     },
     reason: 'Motivo',
     failedAttempt: {
@@ -141,13 +135,7 @@ export const staffOrders = bilingual(
       hint: 'The sender will see it too.',
       empty: 'Write a note or add a photo.',
       saved: 'Saved to the order',
-      camera: 'Take photo',
-      library: 'Choose photo',
       removePhoto: 'Remove the photo',
-    },
-    photoProblem: {
-      denied: 'Jabita is not allowed to use the camera. Allow it in your phone’s settings.',
-      unreadable: 'We could not read that photo. Try another, or save it as JPEG.',
     },
     reason: 'Reason',
     failedAttempt: {

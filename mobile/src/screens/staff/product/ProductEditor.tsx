@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { DiscardGuard } from '../../../components/forms/DiscardGuard';
 import { FormPage } from '../../../components/forms/FormPage';
 import { Loaded } from '../../../components/states/Loaded';
@@ -29,6 +29,7 @@ export function ProductEditor({ productId, onSaved, beside }: Props): ReactNode 
   const categories = useCategoriesQuery();
   const { query, form, pictures, hasUnsaved, submit, busy, problem, savedId } =
     useProductEditor(productId);
+  const [isPicking, setIsPicking] = useState(false);
   const needed = together(query ? [categories, query] : [categories]);
   const untitled = t(query ? 'screens.ProductEditor' : 'staffCatalog.newProduct');
 
@@ -43,7 +44,7 @@ export function ProductEditor({ productId, onSaved, beside }: Props): ReactNode 
       {problem !== undefined && <Notice tone="danger" text={problem} />}
       <Button
         label={t(query ? 'common.save' : 'staffCatalog.editor.create')}
-        busy={busy}
+        busy={busy || isPicking}
         disabled={query && !hasUnsaved}
         onPress={submit}
       />
@@ -59,7 +60,7 @@ export function ProductEditor({ productId, onSaved, beside }: Props): ReactNode 
         {() => (
           <FormPage>
             <BasicsCard control={form.control} categories={categories.currentData ?? []} />
-            <PicturesCard pictures={pictures} disabled={busy} />
+            <PicturesCard pictures={pictures} disabled={busy} onBusy={setIsPicking} />
             <StockCard form={form} />
             <DetailsCard control={form.control} />
           </FormPage>
