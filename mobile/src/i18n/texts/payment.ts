@@ -35,7 +35,6 @@ export const payment = bilingual(
       unpaid: 'Solo falta el pago',
       paid: '¡Gracias por tu pedido!',
       cancelled: 'Este pedido se canceló',
-      number: 'Número de pedido',
       recipient: 'Para',
       window: 'Entrega prevista',
       afterPayment: {
@@ -81,7 +80,6 @@ export const payment = bilingual(
       unpaid: 'Only the payment is left',
       paid: 'Thank you for your order!',
       cancelled: 'This order was cancelled',
-      number: 'Order number',
       recipient: 'For',
       window: 'Expected delivery',
       afterPayment: {

@@ -9,11 +9,7 @@ export const shop = bilingual(
     sendTo: 'Enviar a %{province}',
     whereTo: '¿Dónde vive tu familia?',
     paused: 'Por ahora no tomamos pedidos para %{province}.',
-    nameCard: {
-      title: '¿Cómo te llamas?',
-      label: 'Tu nombre',
-      dismiss: 'Ahora no',
-    },
+    notNow: 'Ahora no',
     search: {
       label: 'Buscar productos',
       placeholder: 'Arroz, pollo, aceite, jabón…',
@@ -47,7 +43,6 @@ export const shop = bilingual(
     favoritesAdvice: 'Toca el corazón de lo que mandas siempre, y lo tendrás aquí a mano.',
     available: 'Disponible en %{province}',
     unavailable: 'No disponible en %{province}',
-    keepCold: 'Necesita frío',
     perOrder: 'Hasta %{limit} por pedido',
     pictureOf: '%{name}, foto %{position} de %{total}',
     previous: 'Anterior',
@@ -73,11 +68,7 @@ export const shop = bilingual(
     sendTo: 'Send to %{province}',
     whereTo: 'Where does your family live?',
     paused: 'We are not taking orders for %{province} right now.',
-    nameCard: {
-      title: 'What is your name?',
-      label: 'Your name',
-      dismiss: 'Not now',
-    },
+    notNow: 'Not now',
     search: {
       label: 'Search products',
       placeholder: 'Rice, chicken, oil, soap…',
@@ -111,7 +102,6 @@ export const shop = bilingual(
     favoritesAdvice: 'Tap the heart on what you always send, and it will be at hand here.',
     available: 'Available in %{province}',
     unavailable: 'Not available in %{province}',
-    keepCold: 'Keep cold',
     perOrder: 'Up to %{limit} per order',
     pictureOf: '%{name}, picture %{position} of %{total}',
     previous: 'Previous',

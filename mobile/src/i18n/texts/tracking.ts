@@ -11,7 +11,6 @@ export const tracking = bilingual(
       action: 'Ver productos',
     },
     more: 'Ver pedidos anteriores',
-    live: 'En vivo',
     headline: {
       awaiting_payment: 'Falta pagar el pedido de %{name}',
       payment_failed: 'No pasó el pago del pedido de %{name}',
@@ -62,7 +61,6 @@ export const tracking = bilingual(
     details: {
       address: 'Dirección',
       ifAway: 'Si no está: %{contact}',
-      note: 'Nota para el mensajero',
       speed: 'Tipo de entrega',
       method: 'Forma de pago',
     },
@@ -103,7 +101,6 @@ export const tracking = bilingual(
       action: 'Browse products',
     },
     more: 'Show earlier orders',
-    live: 'Live',
     headline: {
       awaiting_payment: '%{name}’s order still needs paying',
       payment_failed: 'The payment for %{name}’s order did not go through',
@@ -151,7 +148,6 @@ export const tracking = bilingual(
     details: {
       address: 'Address',
       ifAway: 'If nobody is home: %{contact}',
-      note: 'Note to the courier',
       speed: 'Delivery speed',
       method: 'Payment method',
     },

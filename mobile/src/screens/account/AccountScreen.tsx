@@ -10,7 +10,7 @@ import { selectProfile } from '../../store/profile';
 import { useAppSelector } from '../../store/store';
 import type { ScreenProps } from '../../types/routes';
 import { AccountHero } from './AccountHero';
-import { NameCard } from './NameCard';
+import { NameEditor } from './NameEditor';
 import { SenderLinks } from './SenderLinks';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode {
@@ -21,7 +21,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode
     <Screen>
       <Page hero={<AccountHero profile={profile} />}>
         {profile ? (
-          <NameCard name={profile.displayName} />
+          <NameEditor name={profile.displayName} />
         ) : (
           <Card>
             <Text color="textSoft">{t('welcome.neededMessage')}</Text>

@@ -21,9 +21,9 @@ export function DeliveryCard(): ReactNode {
   const lacksExpress = province?.expressAvailable === false;
 
   return (
-    <Card title={t('checkout.delivery')}>
+    <Card title={t('order.delivery')}>
       <ChoiceTiles
-        label={t('checkout.delivery')}
+        label={t('order.delivery')}
         options={SPEEDS.map((speed) => ({
           value: speed,
           icon: ICONS[speed],

@@ -57,7 +57,7 @@ export function RecipientPicker(): ReactNode {
         value={recipient?.id}
         onChange={choose}
       >
-        <Button kind="secondary" icon="add" label={t('checkout.recipient.add')} onPress={add} />
+        <Button kind="secondary" icon="add" label={t('recipients.add')} onPress={add} />
       </OptionSheet>
     </>
   );

@@ -28,7 +28,7 @@ export function ReceiptCard({ order }: { order: Order }): ReactNode {
       <Row spread wrap>
         <View>
           <Text variant="small" color="textMuted">
-            {t('payment.confirmation.number')}
+            {t('order.number')}
           </Text>
           <Text variant="section" selectable>
             {order.number}

@@ -1,9 +1,8 @@
-import { LIMITS } from '@jabita/core/limits';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NameField } from '../../../components/account/NameField';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { Field } from '../../../components/ui/Field';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
@@ -35,26 +34,21 @@ export function NameCard(): ReactNode {
     <Card style={styles.card}>
       <Row>
         <Text variant="strong" role="heading" style={layout.fill}>
-          {t('shop.nameCard.title')}
+          {t('account.nameQuestion')}
         </Text>
         <IconButton
           icon="close"
           color="textMuted"
-          label={t('shop.nameCard.dismiss')}
+          label={t('shop.notNow')}
           onPress={() => dispatch(chose({ nameCardDismissed: true }))}
           style={styles.dismiss}
         />
       </Row>
       <Row style={styles.form}>
         <View style={layout.fill}>
-          <Field
+          <NameField
             hideLabel
-            label={t('shop.nameCard.label')}
-            placeholder={t('shop.nameCard.label')}
-            autoComplete="name"
-            autoCapitalize="words"
-            enterKeyHint="done"
-            maxLength={LIMITS.nameChars}
+            placeholder={t('account.name')}
             value={typed}
             error={error}
             onChangeText={(text) => {

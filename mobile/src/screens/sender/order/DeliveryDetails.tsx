@@ -27,18 +27,18 @@ function addressText(t: Translate, address: Address): string {
 export function DeliveryDetails({ order }: { order: Order }): ReactNode {
   const { t } = useWording();
   const facts = [
-    ['address', order.addressSnapshot && addressText(t, order.addressSnapshot)],
-    ['note', order.courierNote],
-    ['speed', t(`order.speed.${order.speed}`)],
-    ['method', t(`order.method.${order.paymentMethod}`)],
+    ['tracking.details.address', order.addressSnapshot && addressText(t, order.addressSnapshot)],
+    ['checkout.note', order.courierNote],
+    ['tracking.details.speed', t(`order.speed.${order.speed}`)],
+    ['tracking.details.method', t(`order.method.${order.paymentMethod}`)],
   ] as const;
 
   return facts
     .filter(([, value]) => value)
-    .map(([name, value]) => (
-      <View key={name}>
+    .map(([label, value]) => (
+      <View key={label}>
         <Text variant="label" color="textMuted">
-          {t(`tracking.details.${name}`)}
+          {t(label)}
         </Text>
         <Text>{value}</Text>
       </View>

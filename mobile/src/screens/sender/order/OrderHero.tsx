@@ -36,7 +36,7 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
         <Text variant="section" color="onFill" selectable style={styles.number}>
           {number}
         </Text>
-        {isLive && !closedAt && <Pill tone="onHero" icon="radio" label={t('tracking.live')} />}
+        {isLive && !closedAt && <Pill tone="onHero" icon="radio" label={t('common.live')} />}
       </Row>
       <Text variant="title" color="onFill" role="heading">
         {t(`order.status.${status}`)}

@@ -18,7 +18,7 @@ export function ProductPills({ product }: { product: Product }): ReactNode {
       ) : (
         <Pill tone="danger" icon="close-circle" label={t('shop.unavailable', { province })} />
       )}
-      {product.keepCold && <Pill icon="snow" label={t('shop.keepCold')} />}
+      {product.keepCold && <Pill icon="snow" label={t('order.keepCold')} />}
       {limit > 0 && limit < LIMITS.lineQty && (
         <Pill tone="neutral" label={t('shop.perOrder', { limit })} />
       )}

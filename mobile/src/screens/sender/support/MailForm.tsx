@@ -44,7 +44,7 @@ export function MailForm({ orderNumber = '', onSent }: Props): ReactNode {
       <FormText
         control={form.control}
         name="orderNumber"
-        label={t('common.optional', { label: t('support.orderNumber') })}
+        label={t('common.optional', { label: t('order.number') })}
         autoCapitalize="characters"
         autoCorrect={false}
       />

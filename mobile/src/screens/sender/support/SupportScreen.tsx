@@ -20,7 +20,7 @@ export function SupportScreen({ route, navigation }: ScreenProps<'Support'>): Re
           tone="success"
           title={t('support.sentTitle')}
           message={t('support.sentMessage', { email: replyAddress })}
-          action={{ label: t('support.done'), onPress: () => navigation.goBack() }}
+          action={{ label: t('common.done'), onPress: () => navigation.goBack() }}
         />
       )}
     </Screen>

@@ -31,15 +31,11 @@ export function ListTools({ queue, selection }: { queue: Queue; selection: Selec
           disabled={orders.length === 0 && selection.chosen.length === 0}
           onPress={() => selection.choose(hasAll ? [] : orders)}
         />
-        <Button
-          kind="quiet"
-          label={t('staffQueue.done')}
-          onPress={() => selection.setIsOn(false)}
-        />
+        <Button kind="quiet" label={t('common.done')} onPress={() => selection.setIsOn(false)} />
       </Row>
     );
   }
-  const liveness = t(isLive ? 'staffQueue.live' : 'staffQueue.reconnecting');
+  const liveness = t(isLive ? 'common.live' : 'staffQueue.reconnecting');
   return (
     <Row style={styles.tools}>
       <Icon name="radio-outline" color={isLive ? 'success' : 'textMuted'} />

@@ -35,7 +35,7 @@ export function FindOrderSheet(settling: Settling): ReactNode {
         <>
           <SearchBox
             label={title}
-            placeholder={t('staffPayments.statement.search')}
+            placeholder={t('staffQueue.searchHint')}
             value={typed}
             onChangeText={setTyped}
           />

@@ -1,14 +1,13 @@
-import { LIMITS } from '@jabita/core/limits';
 import { useState, type ReactNode } from 'react';
+import { NameField } from '../../components/account/NameField';
 import { Button } from '../../components/ui/Button';
-import { Field } from '../../components/ui/Field';
 import { LinkCard } from '../../components/ui/LinkCard';
 import { Sheet } from '../../components/ui/Sheet';
 import { useWording } from '../../i18n/wording';
 import { profileChanged } from '../../store/edits';
 import { useAppDispatch } from '../../store/store';
 
-export function NameCard({ name }: { name: string }): ReactNode {
+export function NameEditor({ name }: { name: string }): ReactNode {
   const { t } = useWording();
   const dispatch = useAppDispatch();
   const [isEditing, setIsEditing] = useState(false);
@@ -34,17 +33,7 @@ export function NameCard({ name }: { name: string }): ReactNode {
         visible={isEditing}
         onClose={() => setIsEditing(false)}
       >
-        <Field
-          label={t('account.name')}
-          value={draft ?? name}
-          onChangeText={setDraft}
-          onSubmitEditing={save}
-          maxLength={LIMITS.nameChars}
-          autoFocus
-          autoCapitalize="words"
-          autoComplete="name"
-          enterKeyHint="done"
-        />
+        <NameField autoFocus value={draft ?? name} onChangeText={setDraft} onSubmitEditing={save} />
         <Button label={t('common.save')} onPress={save} />
       </Sheet>
     </>
