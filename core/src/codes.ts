@@ -4,6 +4,6 @@ export const CODE_LENGTH = 6;
 export const ORDER_NUMBER_PREFIX = 'JB';
 
 /** An order number or a referral code, however it was spaced, hyphenated or cased. */
-export function normalizeCode(typed: string): string {
+export function bareCode(typed: string): string {
   return typed.toUpperCase().replace(/[^A-Z0-9]/g, '');
 }

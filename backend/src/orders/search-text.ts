@@ -1,5 +1,5 @@
 import type { Address } from '@jabita/core/api/recipients';
-import { CODE_LENGTH, normalizeCode, ORDER_NUMBER_PREFIX } from '@jabita/core/codes';
+import { CODE_LENGTH, bareCode, ORDER_NUMBER_PREFIX } from '@jabita/core/codes';
 import { parseCubanPhone } from '@jabita/core/phone';
 import { fold } from '@jabita/core/text';
 import { isEmail } from '../messages/send-message';
@@ -18,7 +18,7 @@ export function searchWordsOf(typed: string): string[] {
   if (phone) return [phone];
   if (isEmail(typed)) return [fold(typed)];
 
-  const code = normalizeCode(typed);
+  const code = bareCode(typed);
   const isOrderNumber =
     code.startsWith(ORDER_NUMBER_PREFIX) && code.length <= ORDER_NUMBER_PREFIX.length + CODE_LENGTH;
   const isDigits = /^\d+$/.test(code);

@@ -1,4 +1,4 @@
-import { normalizeCode } from '@jabita/core/codes';
+import { bareCode } from '@jabita/core/codes';
 import { after, DAY } from '@jabita/core/time';
 import { OPEN, type Api } from '../http/api';
 import { prepareReply, sendPrepared } from '../http/prepared-reply';
@@ -18,7 +18,7 @@ export function trackingRoutes(app: Api, { store, clock }: Parts): void {
 
   app.get<{ Params: { token: string } }>('/t/:token', { config: OPEN }, async (request, reply) => {
     const now = clock.now();
-    const order = await store.orders.byTrackingToken(normalizeCode(request.params.token));
+    const order = await store.orders.byTrackingToken(bareCode(request.params.token));
     if (!order || hasLinkEnded(order, now)) return sendPage(reply, ENDED_LINK_PAGE, 404);
 
     const page = trackingPage(order, newsOf(order, await store.events.of(order.id), now));

@@ -1,4 +1,4 @@
-import { normalizeCode } from '@jabita/core/codes';
+import { bareCode } from '@jabita/core/codes';
 import { REFERRAL_POINTS } from '@jabita/core/points';
 import type { ProfileRow } from '../store/accounts';
 import type { OrderRow } from '../store/orders';
@@ -6,7 +6,7 @@ import type { Tables, Transaction } from '../store/store';
 import { recordOrderPoints, recordPoints } from './points';
 
 export function findInviter(tables: Tables, typedCode: string): Promise<ProfileRow | undefined> {
-  return tables.profiles.byReferralCode(normalizeCode(typedCode));
+  return tables.profiles.byReferralCode(bareCode(typedCode));
 }
 
 /** Rewards both friends if this is the invitee's first delivery. `lockOrder` has locked both. */

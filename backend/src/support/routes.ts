@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { supportRequest } from '@jabita/core/api/support';
-import { normalizeCode } from '@jabita/core/codes';
+import { bareCode } from '@jabita/core/codes';
 import { OPEN, type Api } from '../http/api';
 import { RATE_LIMITS } from '../http/rate-limits';
 import type { Parts } from '../parts';
@@ -11,7 +11,7 @@ export function supportRoutes(app: Api, { store }: Parts): void {
     { config: { ...OPEN, rateLimit: RATE_LIMITS.support }, schema: { body: supportRequest } },
     async ({ body }, reply) => {
       const id = randomUUID();
-      const orderNumber = normalizeCode(body.orderNumber ?? '') || null;
+      const orderNumber = bareCode(body.orderNumber ?? '') || null;
       await store.transaction(async (tx) => {
         await tx.supportRequests.insert({ ...body, id, orderNumber });
         tx.queue({ name: 'forward_support_request', id });

@@ -1,5 +1,5 @@
 /** False when the browser refuses the new window. */
-export function openWhatsApp(phone: string, text: string): Promise<boolean> {
+export function startWhatsAppChat(phone: string, text: string): Promise<boolean> {
   const chat = window.open(
     `https://wa.me/${phone.replace(/\D/g, '')}?text=${encodeURIComponent(text)}`,
   );

@@ -1,4 +1,4 @@
-import { normalizeCode } from '@jabita/core/codes';
+import { bareCode } from '@jabita/core/codes';
 import { useEffect, type ReactNode } from 'react';
 import { CurrencyTiles } from '../../components/account/CurrencyTiles';
 import { Button } from '../../components/ui/Button';
@@ -25,7 +25,7 @@ export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): Re
   const linkedCode = route.params?.ref;
 
   useEffect(() => {
-    if (linkedCode) dispatch(chose({ referralCode: normalizeCode(linkedCode) }));
+    if (linkedCode) dispatch(chose({ referralCode: bareCode(linkedCode) }));
   }, [dispatch, linkedCode]);
 
   function browse(): void {

@@ -1,4 +1,4 @@
-import { CODE_LENGTH, normalizeCode } from '@jabita/core/codes';
+import { CODE_LENGTH, bareCode } from '@jabita/core/codes';
 import { useState } from 'react';
 import { useReferralQuery } from '../../store/account-api';
 import { chose } from '../../store/choices';
@@ -18,7 +18,7 @@ export function useReferralCode(): ReferralCode {
   const typed = useAppSelector((state) => state.choices.referralCode);
   const [refusedCode, setRefusedCode] = useState<string>();
 
-  const code = normalizeCode(typed);
+  const code = bareCode(typed);
   const isWhole = code.length === CODE_LENGTH;
   const { currentData, error } = useReferralQuery(code, { skip: !isWhole });
   const isUnknown = error !== undefined && error.code === 'not_found';

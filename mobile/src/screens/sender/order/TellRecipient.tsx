@@ -9,7 +9,7 @@ import { Dialog } from '../../../components/ui/Dialog';
 import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../hooks/use-toast';
 import { useWording } from '../../../i18n/wording';
-import { openWhatsApp } from '../../../services/whatsapp';
+import { startWhatsAppChat } from '../../../services/whatsapp';
 
 interface Props {
   address: Address;
@@ -25,7 +25,7 @@ export function TellRecipient({ address: { fullName, phone }, trackingUrl }: Pro
   const message = `¡Hola, ${name}! Te envié unos mandados con Jabita. Mira qué va y cuándo llega: ${trackingUrl}`;
 
   async function tell(): Promise<void> {
-    setLacksWhatsApp(!(await openWhatsApp(phone, message)));
+    setLacksWhatsApp(!(await startWhatsAppChat(phone, message)));
   }
 
   async function copy(): Promise<void> {

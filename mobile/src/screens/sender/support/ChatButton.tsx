@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { useWording } from '../../../i18n/wording';
-import { openWhatsApp } from '../../../services/whatsapp';
+import { startWhatsAppChat } from '../../../services/whatsapp';
 
 interface Props {
   phone: string;
@@ -18,7 +18,7 @@ export function ChatButton({ phone, orderNumber, onTried }: Props): ReactNode {
     <Button
       icon="logo-whatsapp"
       label={t('support.chat')}
-      onPress={() => void openWhatsApp(phone, greeting).then(onTried)}
+      onPress={() => void startWhatsAppChat(phone, greeting).then(onTried)}
     />
   );
 }

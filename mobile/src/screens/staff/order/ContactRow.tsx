@@ -6,7 +6,7 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../hooks/use-toast';
 import { useWording } from '../../../i18n/wording';
-import { openWhatsApp } from '../../../services/whatsapp';
+import { startWhatsAppChat } from '../../../services/whatsapp';
 import { layout } from '../../../theme/layout';
 
 interface Props {
@@ -24,7 +24,7 @@ export function ContactRow({ name, phone, orderNumber }: Props): ReactNode {
   const apologize = (): void => say(t('staffOrders.cannotOpen'));
 
   async function chat(): Promise<void> {
-    if (!(await openWhatsApp(phone, `Jabita (${orderNumber}): `))) apologize();
+    if (!(await startWhatsAppChat(phone, `Jabita (${orderNumber}): `))) apologize();
   }
 
   return (
