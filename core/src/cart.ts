@@ -1,15 +1,15 @@
 import { LIMITS } from './limits';
 import type { ProvinceId } from './provinces';
 
-export interface Stocked {
+interface Stocked {
   id: string;
   active: boolean;
   maxPerOrder: Partial<Record<ProvinceId, number>>;
 }
 
-export type LineProblem = { code: 'line_unavailable' } | { code: 'over_limit'; limit: number };
+type LineProblem = { code: 'line_unavailable' } | { code: 'over_limit'; limit: number };
 
-export interface ReorderedLine {
+interface ReorderedLine {
   productId: string;
   /** What the cart holds afterwards. */
   qty: number;

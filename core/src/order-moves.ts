@@ -3,7 +3,7 @@ import { UNPAID_STATUSES, type OrderStatus } from './order-status';
 export const MOVERS = ['sender', 'staff', 'gateway', 'expiry'] as const;
 export type Mover = (typeof MOVERS)[number];
 
-export interface OrderMove {
+interface OrderMove {
   from: readonly OrderStatus[];
   to: OrderStatus;
   by: readonly Mover[];
@@ -12,7 +12,7 @@ export interface OrderMove {
   isNextStep?: true;
 }
 
-export const ORDER_MOVES: readonly OrderMove[] = [
+const ORDER_MOVES: readonly OrderMove[] = [
   { from: ['awaiting_payment', 'payment_failed'], to: 'paid', by: ['gateway'] },
   { from: ['awaiting_payment'], to: 'payment_failed', by: ['gateway'] },
   { from: ['payment_failed'], to: 'awaiting_payment', by: ['sender'] },

@@ -9,7 +9,7 @@ export interface Settlement {
   pointsEarned: number;
 }
 
-export interface CountedItem {
+interface CountedItem {
   unitPriceCents: number;
   qty: number;
   missingQty: number;

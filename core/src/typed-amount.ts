@@ -1,7 +1,7 @@
 import type { Currency } from './money';
 
-export type AmountProblem = 'amount_invalid' | 'amount_ambiguous';
-export type TypedAmount = { cents: number; currency: Currency | null } | { problem: AmountProblem };
+type AmountProblem = 'amount_invalid' | 'amount_ambiguous';
+type TypedAmount = { cents: number; currency: Currency | null } | { problem: AmountProblem };
 
 const EURO_MARK = /€|euros?|eur/i;
 const DOLLAR_MARK = /us\$|usd|\$|dollars?|d[oó]lar(?:es)?/i;

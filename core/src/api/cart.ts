@@ -8,7 +8,6 @@ export type CartLine = z.output<typeof cartLine>;
 export const cartEdit = z.object({ qty: lineQty });
 
 export const savedCartLine = z.object({ productId: id, qty: z.int() });
-export type SavedCartLine = z.output<typeof savedCartLine>;
 
 export const favorite = z.object({ product });
 export type Favorite = z.output<typeof favorite>;

@@ -31,7 +31,7 @@ export const checkout = z.object({
 });
 export type Checkout = z.output<typeof checkout>;
 
-export const orderItem = z.object({
+const orderItem = z.object({
   productId: id,
   nameEs: z.string(),
   nameEn: z.string(),

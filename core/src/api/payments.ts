@@ -5,7 +5,7 @@ export const PAYMENT_STATES = ['pending', 'succeeded', 'failed', 'refunded'] as 
 export type PaymentState = (typeof PAYMENT_STATES)[number];
 
 /** The holder, and the fields that this method needs in this currency. */
-export const transferAccount = z.object({
+const transferAccount = z.object({
   holder: z.string(),
   iban: z.optional(z.string()),
   routingNumber: z.optional(z.string()),
@@ -23,7 +23,7 @@ export const transferInstructions = z.extend(transferAccount, {
 });
 export type TransferInstructions = z.output<typeof transferInstructions>;
 
-export const hostedPayment = z.object({
+const hostedPayment = z.object({
   kind: z.literal('hosted'),
   url: z.string(),
   /** The gateway's page leaves for this address when the sender is done with it. */

@@ -20,7 +20,7 @@ import { pageQuery } from './paging';
 import { PAYMENT_STATES } from './payments';
 import { refund, REFUND_STATES } from './refunds';
 
-export const QUEUE_FILTERS = ['open', 'overdue', ...ORDER_STATUSES] as const;
+const QUEUE_FILTERS = ['open', 'overdue', ...ORDER_STATUSES] as const;
 export type QueueFilter = (typeof QUEUE_FILTERS)[number];
 
 const unset = z.literal('');
@@ -46,13 +46,12 @@ export const person = z.object({
 });
 export type Person = z.output<typeof person>;
 
-export const staffEvent = z.extend(orderEvent, {
+const staffEvent = z.extend(orderEvent, {
   actorId: z.nullable(id),
   actor: z.nullable(person),
 });
-export type StaffEvent = z.output<typeof staffEvent>;
 
-export const staffPayment = z.object({
+const staffPayment = z.object({
   id,
   gatewayRef: z.nullable(z.string()),
   amountCents: cents,

@@ -9,7 +9,7 @@ export interface AppParts {
   notifier?: Notifier;
 }
 
-export interface Shell extends AppParts {
+interface Shell extends AppParts {
   session: Session;
   account: Account;
 }

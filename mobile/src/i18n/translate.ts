@@ -23,7 +23,7 @@ import { tables } from './texts/tables';
 import { tracking } from './texts/tracking';
 import { welcome } from './texts/welcome';
 
-export const AREAS = {
+const AREAS = {
   account,
   cart,
   checkout,

@@ -15,7 +15,7 @@ type Answer<Data> = Outcome<Data> & { meta?: { etag?: string } };
 
 export type Http = <Data>(request: Request) => Promise<Answer<Data>>;
 
-export interface HttpOptions {
+interface HttpOptions {
   apiUrl: string;
   token?: string;
   /** Ends every request, present and future. */

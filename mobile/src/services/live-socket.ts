@@ -12,7 +12,7 @@ interface LiveOptions {
   onClose(code?: number): void;
 }
 
-export interface LiveSocket {
+interface LiveSocket {
   /** For when the socket may be dead: one that loses its network is never told so. */
   replace(): void;
 }

@@ -1,6 +1,6 @@
 export type PushPermission = 'unavailable' | 'undetermined' | 'granted' | 'denied';
 
-export interface OrderNotification {
+interface OrderNotification {
   orderId: string;
   title: string;
   body: string;
