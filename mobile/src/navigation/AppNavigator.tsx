@@ -6,7 +6,7 @@ import { useProfileQuery } from '../store/account-api';
 import { selectProfile } from '../store/profile';
 import { useAppSelector } from '../store/store';
 import { layout } from '../theme/layout';
-import { RoleNavigator } from './RoleNavigator';
+import { RoleApp } from './RoleApp';
 import { SENDER_SCREENS } from './sender-screens';
 import { STAFF_SCREENS } from './staff-screens';
 import type { Whereabouts } from './whereabouts';
@@ -16,7 +16,7 @@ export function AppNavigator({ whereabouts }: { whereabouts: Whereabouts }): Rea
   const role = useAppSelector((state) => selectProfile(state)?.role);
   if (account.isSignedIn && !role) return <AwaitingProfile />;
   return (
-    <RoleNavigator
+    <RoleApp
       key={role}
       screens={role === 'staff' ? STAFF_SCREENS : SENDER_SCREENS}
       whereabouts={whereabouts}

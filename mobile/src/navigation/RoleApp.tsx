@@ -28,7 +28,7 @@ function isNewcomer({ isSignedIn, store }: Account): boolean {
   return !isSignedIn && !store.getState().choices.isBrowsing;
 }
 
-export function RoleNavigator({
+export function RoleApp({
   screens,
   whereabouts,
 }: {
@@ -40,7 +40,10 @@ export function RoleNavigator({
   const isSender = useAppSelector((state) => selectProfile(state)?.role === 'sender');
   const { page } = useColors();
   const container = useNavigationContainerRef<StackRoutes>();
-  const linking = useMemo(() => linkingFor(screens, account.isSignedIn, () => isNewcomer(account)), [screens, account]);
+  const linking = useMemo(
+    () => linkingFor(screens, account.isSignedIn, () => isNewcomer(account)),
+    [screens, account],
+  );
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page],
