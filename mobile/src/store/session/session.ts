@@ -6,6 +6,7 @@ import {
   saveCredentials,
 } from '../../services/credentials';
 import { revokeToken } from '../../services/http';
+import { onOtherTabWrite } from '../../services/other-tabs';
 import { accountApi } from '../account-api';
 import { devicePreferred } from '../device';
 import { selectAppearance, selectLanguage } from '../profile';
