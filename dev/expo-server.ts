@@ -56,6 +56,8 @@ function variablesFor({ host, ports }: Addresses): NodeJS.ProcessEnv {
     ...process.env,
     EXPO_PUBLIC_API_URL: apiUrl,
     REACT_NATIVE_PACKAGER_HOSTNAME: host === LOOPBACK ? undefined : new URL(apiUrl).hostname,
+    // Or the screens would be bundled only when first opened, long after "ready".
+    EXPO_NO_METRO_LAZY: '1',
     EXPO_NO_DOTENV: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_NO_TYPESCRIPT_SETUP: '1',
