@@ -12,9 +12,9 @@ import { spawnServer } from './spawn-server';
 export const SMALL_CATALOG = 'test/shop/small-catalog';
 
 /** An empty database and the stand-ins, with no server yet. `changes` overrides settings. */
-export function prepareShop(changes) {
+export function prepareShop(changes, template) {
   return openTogether(async (keep) => {
-    const database = await createDatabase();
+    const database = await createDatabase(template);
     keep({ close: database.drop });
     const port = await freePort();
     const url = `http://${HOST}:${port}`;
@@ -39,10 +39,11 @@ export function prepareShop(changes) {
 /**
  * A shop opened as an operator would, from the build in backend/dist, with `LOGINS.staff` signed
  * in. With `linked`, its server reaches the database through `link`, which a test can break.
+ * With `template`, its database starts as a copy of that one.
  */
-export function startShop({ catalog = SMALL_CATALOG, variables, linked, command } = {}) {
+export function startShop({ catalog = SMALL_CATALOG, variables, linked, command, template } = {}) {
   return openTogether(async (keep) => {
-    const shop = keep(await prepareShop(variables));
+    const shop = keep(await prepareShop(variables, template));
     const link = linked && keep(await startDatabaseLink(shop.variables.DATABASE_URL));
     const steps = [shop.admin('import-catalog', catalog), shop.admin('grant-staff', LOGINS.staff)];
     for (const { code, stderr } of await Promise.all(steps)) assert.equal(code, 0, stderr);
