@@ -15,7 +15,6 @@ interface Props<Item> {
   /** An opaque card, with a visible delete button of its own for those who do not swipe. */
   renderItem(item: Item): ReactNode;
   onDelete(item: Item): void;
-  header?: ReactElement;
   footer?: ReactElement;
 }
 
@@ -24,7 +23,6 @@ export function SwipeList<Item>({
   keyOf,
   renderItem,
   onDelete,
-  header,
   footer,
 }: Props<Item>): ReactNode {
   const styles = useStyles();
@@ -51,9 +49,10 @@ export function SwipeList<Item>({
       )}
       rightOpenValue={-REVEALED}
       disableRightSwipe
+      // Measured only once, the red would stick out from under a row that has since shrunk.
+      recalculateHiddenLayout
       // The end of a mouse drag counts as a press.
       closeOnRowPress={false}
-      ListHeaderComponent={header}
       ListFooterComponent={footer}
       contentContainerStyle={pageContent}
     />
