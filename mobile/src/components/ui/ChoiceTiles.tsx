@@ -3,7 +3,7 @@ import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
 import { radius, space } from '../../theme/tokens';
 import { Icon } from './Icon';
-import type { Option } from './option';
+import { asRadio, type Option } from './option';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -31,10 +31,7 @@ export function ChoiceTiles<Value extends string>({
         return (
           <Tappable
             key={option.value}
-            role="radio"
-            aria-checked={selected}
-            disabled={option.disabled}
-            onPress={() => onChange(option.value)}
+            {...asRadio(option, selected, onChange)}
             style={[styles.tile, selected && styles.selected]}
           >
             <Row>

@@ -4,7 +4,7 @@ import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
 import { radius, size, space } from '../../theme/tokens';
 import { Icon } from './Icon';
-import type { Option } from './option';
+import { asRadio, type Option } from './option';
 import { Sheet, type SheetProps } from './Sheet';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -38,10 +38,7 @@ export function OptionSheet<Value extends string>({
           return (
             <Tappable
               key={option.value}
-              role="radio"
-              aria-checked={selected}
-              disabled={option.disabled}
-              onPress={() => choose(option.value)}
+              {...asRadio(option, selected, choose)}
               style={[styles.option, selected && styles.selected]}
             >
               {option.icon && <Icon name={option.icon} />}

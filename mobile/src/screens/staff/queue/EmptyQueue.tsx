@@ -8,7 +8,6 @@ import type { Queue } from './use-queue';
 
 export function EmptyQueue({ queue }: { queue: Queue }): ReactNode {
   const { t } = useWording();
-
   const seeAll: ButtonProps = {
     kind: 'secondary',
     label: t('staffQueue.seeAll'),
