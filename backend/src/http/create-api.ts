@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@jabita/core/limits';
 import { MINUTE } from '@jabita/core/time';
 import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { sendRefusal } from './answer-errors';
 import type { Api } from './api';
 import { ApiError } from './api-error';
 import { drainOnClose } from './drain';
+import { replyWriter } from './reply-writer';
 import { logRequests } from './request-log';
 
 export function createApi(log: FastifyBaseLogger, trustProxy: string): Api {
@@ -23,7 +24,7 @@ export function createApi(log: FastifyBaseLogger, trustProxy: string): Api {
       void sendRefusal(reply, new ApiError('bad_request')),
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(replyWriter);
   readOnlyJson(app);
   logRequests(app);
   drainOnClose(app);

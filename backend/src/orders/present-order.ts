@@ -11,12 +11,13 @@ import type { EventRow, OrderRow } from '../store/orders';
 
 export function presentOrder(settings: Settings, row: OrderRow): Order {
   return {
+    // V8 is several times slower to add a field after a spread than before it.
+    trackingUrl: row.trackingToken && `${settings.publicUrl}/t/${row.trackingToken}`,
     ...row,
     items: row.items.map((item) => ({
-      ...item,
       imageUrl: item.imageId && imageUrl(settings, item.imageId),
+      ...item,
     })),
-    trackingUrl: row.trackingToken && `${settings.publicUrl}/t/${row.trackingToken}`,
     payBy: row.payBy.toISOString(),
     expectedBy: row.expectedBy?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),
