@@ -27,7 +27,10 @@ function isProxyList(value: string): boolean {
   return value.split(',').every((address) => proxyAddress.safeParse(address.trim()).success);
 }
 
-const wholeLogin = z.refine(hasWholeLogin, 'must have any # / or ? in its login percent-encoded');
+const wholeLogin = z.refine<string>(
+  hasWholeLogin,
+  'must have any # / or ? in its login percent-encoded',
+);
 const secureAddress = given.check(
   z.refine(isSecureAddress, 'must be an https address, unless it is on loopback'),
   z.overwrite((address) => address.replace(/\/+$/, '')),
