@@ -316,10 +316,13 @@ CREATE INDEX "orders_history" ON "orders" USING btree ("profile_id","seq");--> s
 CREATE INDEX "orders_queue" ON "orders" USING btree ("queue_rank","number");--> statement-breakpoint
 CREATE INDEX "orders_queue_by_status" ON "orders" USING btree ("status","queue_rank","number");--> statement-breakpoint
 CREATE INDEX "orders_queue_by_province" ON "orders" USING btree ("province_id","queue_rank","number");--> statement-breakpoint
-CREATE INDEX "orders_search" ON "orders" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "orders_search" ON "orders" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "photos_order_id_index" ON "photos" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_per_key" ON "payments" USING btree ("order_id","idempotency_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_per_statement_line" ON "payments" USING btree ("idempotency_key") WHERE idempotency_key like 'statement-%';--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_pay_an_order_once" ON "payments" USING btree ("order_id") WHERE "payments"."pays_order";--> statement-breakpoint
 CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "refunds_seq_index" ON "refunds" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "refunds_state_seq_index" ON "refunds" USING btree ("state","seq");--> statement-breakpoint
 CREATE INDEX "points_entries_profile_id_seq_index" ON "points_entries" USING btree ("profile_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "points_earned_and_redeemed_once" ON "points_entries" USING btree ("order_id","reason") WHERE "points_entries"."reason" in ('order', 'redeem');--> statement-breakpoint

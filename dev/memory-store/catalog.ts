@@ -16,6 +16,7 @@ export function catalogTables({
     products: {
       all: () => products.where(),
       getMany: products.getMany,
+      skus: () => products.where(),
       lockForEditing: () => undefined,
       save: (rows) => rows.forEach(products.insert),
     },

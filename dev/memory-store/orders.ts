@@ -8,6 +8,10 @@ function byUrgency(a: Ranked, b: Ranked): number {
   return a.queueRank - b.queueRank || a.number.localeCompare(b.number);
 }
 
+export function aboutAnyOf(orderIds: string[]): (row: { orderId: string }) => boolean {
+  return (row) => orderIds.includes(row.orderId);
+}
+
 export function orderTables({ orders, events, photos }: Database): Immediate<OrderTables> {
   const within = ({ provinceId, rankBelow = Infinity }: QueueScope): OrderRow[] =>
     orders.where(
@@ -26,9 +30,10 @@ export function orderTables({ orders, events, photos }: Database): Immediate<Ord
       history: (profileId, slice) => orders.slice({ profileId }, slice),
       countUnpaid: (profileId) =>
         orders.where({ profileId }).filter(({ status }) => isUnpaid(status)).length,
-      queue: ({ status, words, after, limit, ...scope }) =>
+      queue: ({ status, profileId, words, after, limit, ...scope }) =>
         within(scope)
           .filter((order) => !status || order.status === status)
+          .filter((order) => !profileId || order.profileId === profileId)
           .filter((order) => words.every((word) => order.searchText.includes(word)))
           .filter((order) => !after || byUrgency(order, after) > 0)
           .sort(byUrgency)
@@ -46,7 +51,19 @@ export function orderTables({ orders, events, photos }: Database): Immediate<Ord
         orders.update(orderId, { items });
       },
     },
-    events: { ...events.byId, of: (orderId) => events.where({ orderId }) },
-    photos: photos.byId,
+    events: {
+      ...events.byId,
+      of: (orderId) => events.where({ orderId }),
+      anonymize(ids, senderId) {
+        for (const { id, actorId } of events.where(aboutAnyOf(ids))) {
+          events.update(id, {
+            actorId: actorId === senderId ? null : actorId,
+            note: null,
+            photoId: null,
+          });
+        }
+      },
+    },
+    photos: { ...photos.byId, deleteOf: (ids) => photos.deleteWhere(aboutAnyOf(ids)) },
   };
 }

@@ -33,7 +33,8 @@ export function shoppingTables(db: Database): Immediate<ShoppingTables> {
     },
     supportRequests: {
       ...supportRequests.byId,
-      deleteAbout: (orderNumber) => supportRequests.deleteWhere({ orderNumber }),
+      deleteAbout: (numbers) =>
+        supportRequests.deleteWhere((row) => numbers.includes(row.orderNumber ?? '')),
       deleteFrom: (email) => supportRequests.deleteWhere({ email }),
     },
   };

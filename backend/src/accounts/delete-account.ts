@@ -7,6 +7,7 @@ import type { Parts } from '../parts';
 import type { ProfileRow } from '../store/accounts';
 import { lockProfile } from '../store/locks';
 import type { OrderPersonals, OrderRow } from '../store/orders';
+import type { RefundRow } from '../store/payments';
 import type { Transaction } from '../store/store';
 
 /** Forgets the person. Their orders keep their lines, amounts, province and times. */
@@ -18,12 +19,13 @@ export function deleteAccount(
     const signIn = await lockAddress(tx, settings, authSubject);
     await lockProfile(tx, id);
     const orders = await tx.orders.lockAllOf(id);
-    for (const order of orders) await refuseIfUnsettled(tx, order);
+    const refunds = await tx.refunds.ofOrders(orders.map((order) => order.id));
+    for (const order of orders) refuseIfUnsettled(order, refunds);
 
     for (const order of orders) {
       if (isUnpaid(order.status)) await moveOrder(tx, order, { to: 'cancelled', by: 'sender' });
-      await anonymize(tx, order);
     }
+    await anonymize(tx, orders, id);
     await tx.supportRequests.deleteFrom(authSubject);
     await tx.grants.deleteFor(authSubject);
     await tx.signIns.delete(signIn.id);
@@ -32,16 +34,26 @@ export function deleteAccount(
   });
 }
 
-async function refuseIfUnsettled(tx: Transaction, { id, number, status }: OrderRow): Promise<void> {
+function refuseIfUnsettled({ id, number, status }: OrderRow, refunds: RefundRow[]): void {
   const details = { orderId: id, orderNumber: number };
   if (status === 'awaiting_transfer') throw new ApiError('transfer_awaited', details);
   if (isUnderWay(status)) throw new ApiError('order_under_way', details);
-  const refunds = await tx.refunds.of(id);
-  if (refunds.some(({ state }) => state === 'owed')) throw new ApiError('refund_owed', details);
+  if (refunds.some(({ orderId, state }) => orderId === id && state === 'owed')) {
+    throw new ApiError('refund_owed', details);
+  }
 }
 
-async function anonymize(tx: Transaction, order: OrderRow): Promise<void> {
-  const nothingPersonal: OrderPersonals = {
+async function anonymize(tx: Transaction, orders: OrderRow[], senderId: string): Promise<void> {
+  for (const order of orders) await tx.orders.update(order.id, nothingPersonal(order));
+  const ids = orders.map((order) => order.id);
+  await tx.events.anonymize(ids, senderId);
+  await tx.photos.deleteOf(ids);
+  await tx.payments.forgetRawOf(ids);
+  await tx.supportRequests.deleteAbout(orders.map((order) => order.number));
+}
+
+function nothingPersonal({ number }: OrderRow): OrderPersonals {
+  return {
     profileId: null,
     recipientId: null,
     addressSnapshot: null,
@@ -49,17 +61,6 @@ async function anonymize(tx: Transaction, order: OrderRow): Promise<void> {
     trackingToken: null,
     idempotencyKey: null,
     requestHash: null,
-    searchText: fold(order.number),
+    searchText: fold(number),
   };
-  await tx.orders.update(order.id, nothingPersonal);
-  await tx.supportRequests.deleteAbout(order.number);
-
-  for (const event of await tx.events.of(order.id)) {
-    const actorId = event.actorId === order.profileId ? null : event.actorId;
-    await tx.events.update(event.id, { actorId, note: null, photoId: null });
-    if (event.photoId) await tx.photos.delete(event.photoId);
-  }
-  for (const payment of await tx.payments.of(order.id)) {
-    await tx.payments.update(payment.id, { raw: null });
-  }
 }

@@ -22,7 +22,7 @@ async function checkChanges(
     throw invalidField('imageIds', { code: 'invalid' });
   }
   if (sku && fold(sku) !== fold(before?.sku ?? '')) {
-    const skus = (await tx.products.all()).map((product) => fold(product.sku));
+    const skus = (await tx.products.skus()).map((product) => fold(product.sku));
     if (skus.includes(fold(sku))) throw new ApiError('sku_taken');
   }
 }

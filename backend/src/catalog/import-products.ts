@@ -5,7 +5,7 @@ import type { CategoryRow, ProductRow } from '../store/catalog';
 import type { Transaction } from '../store/store';
 import { refuseIfAny, type Problem } from '../tables/problems';
 import { readRecords, type Records } from '../tables/read-records';
-import { inTurns } from '../tables/rows';
+import { inTurns, turnsOf } from '../tables/rows';
 import { editCatalog } from './edit-catalog';
 import { PRODUCT_COLUMNS, PRODUCT_HEADINGS } from './product-columns';
 import { readProduct } from './read-product';
@@ -86,7 +86,7 @@ export async function saveProductTable(
   imageIds?: Map<string, string>,
 ): Promise<ImportResult> {
   const edits = await planEdits(tx, table, imageIds);
-  await tx.products.save(edits.map(({ after }) => after));
+  for await (const turn of turnsOf(edits)) await tx.products.save(turn.map(({ after }) => after));
   return summarize(table, edits);
 }
 

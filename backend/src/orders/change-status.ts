@@ -14,10 +14,6 @@ export function changeStatusAsStaff(
   return store.transaction(async (tx) => {
     const order = await lockOrder(tx, orderId);
     if (order.status !== from) throw new ApiError('stale_status', { status: order.status });
-    if (change.transferKey) {
-      const [recorded] = await tx.payments.byIdempotencyKeys([change.transferKey]);
-      if (recorded) throw new ApiError('idempotency_mismatch');
-    }
     return moveOrder(tx, order, { ...change, by: 'staff', actorId: staffId });
   });
 }

@@ -69,16 +69,28 @@ test('staff find an order by its number, people or phone, however they type it',
     'ramon',
     'NÚÑEZ ramón',
     'nunez',
+    'unez',
+    'R Nu',
     'perez',
     '+53 5876 5432',
     '876 54',
-    'jb@ya.test',
+    'JB@ya.test',
+    'jb@ya',
     spaced,
     `#${number}`,
   ]) {
     expect(await numbersIn(staff, { q }), q).toEqual([number]);
   }
-  for (const q of ['%', '_', '\\', "o'brien", 'ramon fuentes']) {
+  for (const q of ['%', '_', '\\', "o'brien", 'mo', 'ramon fuentes']) {
     expect(await numbersIn(staff, { q }), q).toEqual([]);
   }
+});
+
+test("a sender's whole address finds their orders alone", async () => {
+  const { shop, sender, staff } = await openShopWithPeople({ address: 'ana@example.com' });
+  const { number } = await sender.placeOrder();
+  await (await shop.sender({ address: 'mariana@example.com' })).placeOrder();
+
+  expect(await numbersIn(staff, { q: 'ana@example.com' })).toEqual([number]);
+  expect(await numbersIn(staff, { q: 'ana@example' })).toHaveLength(2);
 });

@@ -4,6 +4,7 @@ import { sumOf } from '@jabita/core/money';
 import { OPEN_STATUSES, type OpenStatus } from '@jabita/core/order-status';
 import type { ProvinceId } from '@jabita/core/provinces';
 import { pageFrom } from '../http/paging';
+import { isEmail } from '../messages/send-message';
 import type { Parts } from '../parts';
 import type { OrderRow, QueueSearch } from '../store/orders';
 import { CLOSED_RANKS, rankDueAt } from './queue-rank';
@@ -15,10 +16,14 @@ export async function readQueue(
   query: QueueQuery,
 ): Promise<Page<OrderRow>> {
   const [rank, number = ''] = query.cursor?.split('_') ?? [];
+  const typed = query.q ?? '';
+  // Half of all addresses end alike, which makes one slow to find as text.
+  const sender = isEmail(typed) ? await store.profiles.bySubject(typed.toLowerCase()) : undefined;
   const rows = await store.orders.queue({
     ...filterFor(query.status, clock.now()),
     provinceId: query.province || undefined,
-    words: searchWordsOf(query.q ?? ''),
+    profileId: sender?.id,
+    words: searchWordsOf(typed),
     after: rank ? { queueRank: Number(rank), number } : undefined,
     limit: query.limit + 1,
   });

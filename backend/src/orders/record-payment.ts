@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ApiError } from '../http/api-error';
 import type { OrderRow } from '../store/orders';
 import type { PaymentRow } from '../store/payments';
 import type { Transaction } from '../store/store';
@@ -24,6 +25,6 @@ export async function recordPayment(
     updatedAt: now,
     ...facts,
   };
-  await tx.payments.insert(payment);
+  if (!(await tx.payments.tryInsert(payment))) throw new ApiError('idempotency_mismatch');
   return payment;
 }

@@ -15,14 +15,19 @@ export function searchTextOf(number: string, address: Address, sender: ProfileRo
 /** A phone or an order number is one word, however it was spaced. */
 export function searchWordsOf(typed: string): string[] {
   const phone = parseCubanPhone(typed);
-  if (phone) return [phone];
+  // Every order has the calling code, so looking for it would only cost time.
+  if (phone) return [phone.slice('+53'.length)];
   if (isEmail(typed)) return [fold(typed)];
 
   const code = bareCode(typed);
   const isOrderNumber =
     code.startsWith(ORDER_NUMBER_PREFIX) && code.length <= ORDER_NUMBER_PREFIX.length + CODE_LENGTH;
   const isDigits = /^\d+$/.test(code);
-  return fold(isOrderNumber || isDigits ? code : typed)
-    .split(' ')
-    .filter(Boolean);
+  if (isOrderNumber || isDigits) return [fold(code)];
+  return fold(typed).split(' ').filter(Boolean).map(asInitialsIfShort);
+}
+
+/** One or two letters must begin a word: no index can find so few in the middle of one. */
+function asInitialsIfShort(word: string): string {
+  return /^[a-z]{1,2}$/.test(word) ? ` ${word}` : word;
 }

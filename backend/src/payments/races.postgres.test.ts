@@ -1,7 +1,10 @@
 import { after, HOUR, MINUTE, SECOND } from '@jabita/core/time';
 import { expect, test } from 'vitest';
+import { LINE_KEY_PREFIX } from '../store/payments';
+import { refusal } from '../test/client';
 import { withSubject } from '../test/outbox';
 import { atOnce, race } from '../test/race';
+import { openShopWithPeople } from '../test/shop';
 import { atTheGateway } from './test/at-the-gateway';
 
 test('one webhook 10 times at once gives one paid event, one message and one deadline', async () => {
@@ -80,4 +83,31 @@ test('"Try again" cannot undo a payment that lands meanwhile', async () => {
   });
 
   expect((await sender.reload(order)).status).toBe('paid');
+});
+
+test.each([
+  ['owed back on', (staff, order, key) => staff.recordStray(order, 4500, key)],
+  [
+    'the payment of',
+    (staff, { id, status }, transferKey) =>
+      staff.call('POST', `/staff/orders/${id}/status`, { from: status, to: 'paid', transferKey }),
+  ],
+])("a statement's line that is being owed back cannot also be %s another order", async (_, use) => {
+  const { shop, sender, staff } = await openShopWithPeople();
+  const order = await sender.placeOrder();
+  const other = await (await shop.sender()).placeOrder({ paymentMethod: 'bank_transfer' });
+  const key = `${LINE_KEY_PREFIX}line-1`;
+
+  const answers = await race(shop, {
+    first: () => staff.recordStray(order, 4500, key),
+    pausedAfter: 'refunds.insert',
+    rival: () => use(staff, other, key),
+  });
+
+  expect(answers).toMatchObject([{ status: 201 }, refusal(422, 'idempotency_mismatch')]);
+  expect(await staff.reload(other)).toMatchObject({
+    status: 'awaiting_transfer',
+    payments: [],
+    refunds: [],
+  });
 });

@@ -4,7 +4,6 @@ import { publishOrder } from '../live/publish-order';
 import { recordPayment } from '../orders/record-payment';
 import type { Parts } from '../parts';
 import { openRefund } from '../refunds/open-refund';
-import { KEY_PREFIX } from '../statements/identify-deposits';
 import { lockOrder } from '../store/locks';
 import type { OrderRow } from '../store/orders';
 import type { PaymentRow, RefundRow } from '../store/payments';
@@ -27,13 +26,6 @@ export async function refundStrayMoney(
   return refund;
 }
 
-/** A statement's line that names no order must not be owed back on two. */
-async function refuseCountedLine(tx: Transaction, key: string): Promise<void> {
-  if (key.startsWith(KEY_PREFIX) && (await tx.payments.byIdempotencyKeys([key])).length > 0) {
-    throw new ApiError('idempotency_mismatch');
-  }
-}
-
 export function recordStrayTransfer(
   { store }: Parts,
   staffId: string,
@@ -47,7 +39,6 @@ export function recordStrayTransfer(
       ({ idempotencyKey }) => idempotencyKey === transfer.idempotencyKey,
     );
     if (!earlier) {
-      await refuseCountedLine(tx, transfer.idempotencyKey);
       const payment = await recordPayment(tx, order, { ...transfer, state: 'succeeded' });
       return refundStrayMoney(tx, order, payment, staffId);
     }

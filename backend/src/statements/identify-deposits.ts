@@ -1,27 +1,29 @@
 import { hash } from 'node:crypto';
 import { fold } from '@jabita/core/text';
-import type { OrderRow } from '../store/orders';
+import type { OrderSummary } from '../store/orders';
+import { LINE_KEY_PREFIX } from '../store/payments';
 import type { Tables } from '../store/store';
 import { inTurns } from '../tables/rows';
 import { readingsOf } from './bank-dates';
 import type { Deposit } from './read-deposit';
 
-export const KEY_PREFIX = 'statement-';
-
 export interface IdentifiedDeposit extends Omit<Deposit, 'orderNumbers'> {
   key: string;
-  order: OrderRow | undefined;
+  order: OrderSummary | undefined;
 }
 
 export function paysInFull(
   money: Pick<Deposit, 'amountCents' | 'currency'>,
-  order: OrderRow,
+  order: OrderSummary,
 ): boolean {
   return money.amountCents === order.totalCents && money.currency === order.currency;
 }
 
 /** Leaves out what differs between exports: the row, the columns' order, how the date is spelt. */
-function fingerprintOf({ date, text, amountCents, currency }: Deposit, order?: OrderRow): string {
+function fingerprintOf(
+  { date, text, amountCents, currency }: Deposit,
+  order?: OrderSummary,
+): string {
   const subject =
     order?.number ??
     fold(text)
@@ -54,7 +56,7 @@ export async function identifyDeposits(
     const fingerprint = fingerprintOf(deposit, order);
     const occurrence = (timesSeen.get(fingerprint) ?? 0) + 1;
     timesSeen.set(fingerprint, occurrence);
-    identified.push({ ...facts, order, key: `${KEY_PREFIX}${fingerprint}-${occurrence}` });
+    identified.push({ ...facts, order, key: `${LINE_KEY_PREFIX}${fingerprint}-${occurrence}` });
   }
   return identified;
 }

@@ -1,16 +1,16 @@
 import { DAY } from '@jabita/core/time';
 import type { Parts } from '../parts';
-import type { OrderRow } from '../store/orders';
-import type { PaymentRow } from '../store/payments';
+import type { OrderSummary } from '../store/orders';
+import { LINE_KEY_PREFIX, type PaymentRow } from '../store/payments';
 import { inTurns } from '../tables/rows';
 import { readingsOf } from './bank-dates';
-import { KEY_PREFIX, type IdentifiedDeposit } from './identify-deposits';
+import type { IdentifiedDeposit } from './identify-deposits';
 
 // Money seen on the Friday of a long weekend is booked on Tuesday.
 const BOOKING_DELAY_MS = 4 * DAY;
 
 /** True only when every day that the date can mean, within the order's life, is too late. */
-function cameAfter(date: string, payment: PaymentRow, order: OrderRow, now: Date): boolean {
+function cameAfter(date: string, payment: PaymentRow, order: OrderSummary, now: Date): boolean {
   const earliest = readingsOf(date).find(
     (day) =>
       day >= order.createdAt.getTime() - BOOKING_DELAY_MS &&
@@ -25,7 +25,7 @@ async function enteredByHand(
 ): Promise<Map<string, PaymentRow[]>> {
   const byOrder = new Map<string, PaymentRow[]>();
   for (const payment of await store.payments.ofOrders(orderIds)) {
-    if (payment.gatewayRef || payment.idempotencyKey?.startsWith(KEY_PREFIX)) continue;
+    if (payment.gatewayRef || payment.idempotencyKey?.startsWith(LINE_KEY_PREFIX)) continue;
     byOrder.set(payment.orderId, [...(byOrder.get(payment.orderId) ?? []), payment]);
   }
   return byOrder;
@@ -39,7 +39,7 @@ export async function recordedTransfers(
   parts: Parts,
   deposits: IdentifiedDeposit[],
 ): Promise<Map<string | null, PaymentRow>> {
-  const keyed = await parts.store.payments.byIdempotencyKeys(deposits.map(({ key }) => key));
+  const keyed = await parts.store.payments.byLineKeys(deposits.map(({ key }) => key));
   const recorded = new Map(keyed.map((payment) => [payment.idempotencyKey, payment]));
   const unclaimed = await enteredByHand(
     parts,

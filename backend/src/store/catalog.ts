@@ -57,6 +57,7 @@ export interface CatalogTables {
     /** In the order in which they were created. */
     all(): Promise<ProductRow[]>;
     getMany(ids: string[]): Promise<ProductRow[]>;
+    skus(): Promise<{ sku: string }[]>;
     /** Makes other catalog edits wait until this transaction ends. */
     lockForEditing(): Promise<void>;
     /** Inserts or replaces by id. */

@@ -44,6 +44,11 @@ export interface OrderRow extends OrderPersonals, Totals, Settlement {
   closedAt: Date | null;
 }
 
+export type OrderSummary = Pick<
+  OrderRow,
+  'id' | 'number' | 'status' | 'totalCents' | 'currency' | 'createdAt'
+>;
+
 export interface EventRow {
   id: string;
   orderId: string;
@@ -71,6 +76,7 @@ export interface QueueScope {
 
 export interface QueueSearch extends QueueScope {
   status?: OrderStatus;
+  profileId?: string;
   /** Each must stand in the order's `searchText`. */
   words: string[];
   after?: Pick<OrderRow, 'queueRank' | 'number'>;
@@ -84,7 +90,7 @@ export interface OrderTables {
     lock(id: string): Promise<OrderRow | undefined>;
     byIdempotencyKey(profileId: string, key: string): Promise<OrderRow | undefined>;
     byTrackingToken(token: string): Promise<OrderRow | undefined>;
-    byNumbers(numbers: string[]): Promise<OrderRow[]>;
+    byNumbers(numbers: string[]): Promise<OrderSummary[]>;
     history(profileId: string, slice: Slice): Promise<Listed<OrderRow>[]>;
     countUnpaid(profileId: string): Promise<number>;
     lockAllOf(profileId: string): Promise<OrderRow[]>;
@@ -96,9 +102,11 @@ export interface OrderTables {
     update(id: string, changes: Partial<Omit<OrderRow, 'id' | 'items'>>): Promise<void>;
     setMissingQty(orderId: string, productId: string, missingQty: number): Promise<void>;
   };
-  events: Omit<Rows<EventRow>, 'delete'> & {
+  events: Pick<Rows<EventRow>, 'get' | 'insert'> & {
     /** Oldest first. */
     of(orderId: string): Promise<EventRow[]>;
+    /** Clears their notes and photos, and their actor where that is the sender. */
+    anonymize(orderIds: string[], senderId: string): Promise<void>;
   };
-  photos: Omit<Rows<PhotoRow>, 'update'>;
+  photos: Pick<Rows<PhotoRow>, 'get' | 'insert'> & { deleteOf(orderIds: string[]): Promise<void> };
 }

@@ -2,6 +2,9 @@ import type { PaymentState } from '@jabita/core/api/payments';
 import type { RefundReason, RefundState } from '@jabita/core/api/refunds';
 import type { Listed, Rows, Slice } from './rows';
 
+/** Begins the key of a bank statement's line, which can stand for one payment in the whole shop. */
+export const LINE_KEY_PREFIX = 'statement-';
+
 /** One attempt at the gateway, or one transfer that staff saw arrive. */
 export interface PaymentRow {
   id: string;
@@ -37,17 +40,21 @@ export interface RefundRow {
 }
 
 export interface PaymentTables {
-  payments: Omit<Rows<PaymentRow>, 'delete'> & {
+  payments: Pick<Rows<PaymentRow>, 'get' | 'update'> & {
+    /** False when its key is taken: on this order or, for a statement's line, on any. */
+    tryInsert(row: PaymentRow): Promise<boolean>;
     byGatewayRef(gatewayRef: string): Promise<PaymentRow | undefined>;
-    byIdempotencyKeys(keys: string[]): Promise<PaymentRow[]>;
+    byLineKeys(keys: string[]): Promise<PaymentRow[]>;
     /** Oldest first. */
     ofOrders(orderIds: string[]): Promise<PaymentRow[]>;
     /** Oldest first. */
     of(orderId: string): Promise<PaymentRow[]>;
+    forgetRawOf(orderIds: string[]): Promise<void>;
   };
   refunds: Omit<Rows<RefundRow>, 'delete'> & {
     /** Oldest first. */
     of(orderId: string): Promise<RefundRow[]>;
+    ofOrders(orderIds: string[]): Promise<RefundRow[]>;
     list(state: RefundState | undefined, slice: Slice): Promise<Listed<RefundRow>[]>;
   };
 }

@@ -51,6 +51,6 @@ export interface ShoppingTables {
   };
   supportRequests: Omit<Rows<SupportRequestRow>, 'update'> & {
     deleteFrom(email: string): Promise<void>;
-    deleteAbout(orderNumber: string): Promise<void>;
+    deleteAbout(orderNumbers: string[]): Promise<void>;
   };
 }

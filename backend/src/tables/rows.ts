@@ -6,7 +6,7 @@ import { invalidFile } from './problems';
 /** How far down a header is looked for. */
 export const TITLE_ROWS = 50;
 const EMPTY_ROWS = 100_000;
-const ROWS_PER_TURN = 200;
+const ROWS_PER_TURN = 100;
 export const MAX_COLUMNS = 100;
 
 export interface Row {
@@ -31,9 +31,13 @@ export function addRow(rows: Row[], number: number, typed: string[]): void {
 }
 
 /** Lets other requests be answered while a long table is worked through. */
-export async function* inTurns<Item>(items: Item[]): AsyncGenerator<Item> {
+export async function* turnsOf<Item>(items: Item[]): AsyncGenerator<Item[]> {
   for (let start = 0; start < items.length; start += ROWS_PER_TURN) {
-    if (start > 0) await setImmediate();
-    yield* items.slice(start, start + ROWS_PER_TURN);
+    await setImmediate();
+    yield items.slice(start, start + ROWS_PER_TURN);
   }
+}
+
+export async function* inTurns<Item>(items: Item[]): AsyncGenerator<Item> {
+  for await (const turn of turnsOf(items)) yield* turn;
 }

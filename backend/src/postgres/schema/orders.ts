@@ -57,7 +57,10 @@ export const orders = pgTable(
     index('orders_queue').on(table.queueRank, table.number),
     index('orders_queue_by_status').on(table.status, table.queueRank, table.number),
     index('orders_queue_by_province').on(table.provinceId, table.queueRank, table.number),
-    index('orders_search').using('gin', table.searchText.op('gin_trgm_ops')),
+    // Each search reads all the entries not yet sorted in, which by default can be 4 MB.
+    index('orders_search')
+      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .with({ gin_pending_list_limit: 256 }),
     check(
       'orders_total_adds_up',
       sql`${table.totalCents} = ${table.subtotalCents} + ${table.deliveryFeeCents} - ${table.discountCents}`,
@@ -100,11 +103,11 @@ export const orderItems = pgTable(
   ],
 );
 
-export const photos = pgTable('photos', {
-  id: uuid().primaryKey(),
-  ...ofOrder,
-  jpeg: bytes().notNull(),
-});
+export const photos = pgTable(
+  'photos',
+  { id: uuid().primaryKey(), ...ofOrder, jpeg: bytes().notNull() },
+  (table) => [index().on(table.orderId)],
+);
 
 export const events = pgTable(
   'status_events',

@@ -9,9 +9,12 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { LINE_KEY_PREFIX } from '../../store/payments';
 import { instant, sequenced } from './columns';
 import { paymentState, refundReason, refundState } from './enums';
 import { ofOrder } from './orders';
+
+export const hasLineKey = sql.raw(`idempotency_key like '${LINE_KEY_PREFIX}%'`);
 
 export const payments = pgTable(
   'payments',
@@ -33,6 +36,7 @@ export const payments = pgTable(
   },
   (table) => [
     uniqueIndex('payments_one_per_key').on(table.orderId, table.idempotencyKey),
+    uniqueIndex('payments_one_per_statement_line').on(table.idempotencyKey).where(hasLineKey),
     uniqueIndex('payments_pay_an_order_once')
       .on(table.orderId)
       .where(sql`${table.paysOrder}`),
@@ -63,6 +67,7 @@ export const refunds = pgTable(
   },
   (table) => [
     index().on(table.orderId),
+    index().on(table.seq),
     index().on(table.state, table.seq),
     check('refunds_are_positive', sql`${table.amountCents} > 0`),
   ],

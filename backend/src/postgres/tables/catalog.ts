@@ -66,6 +66,7 @@ function productTable(db: Db): CatalogTables['products'] {
   return {
     all: () => db.select(productWithStock).from(products).orderBy(products.seq),
     getMany: (ids) => getMany({ ids }),
+    skus: () => db.select({ sku: products.sku }).from(products),
     lockForEditing: () =>
       run(db.execute(sql`select pg_advisory_xact_lock(${ADVISORY_LOCKS.catalog})`)),
     async save(rows) {

@@ -1,24 +1,9 @@
 import { UNPAID_STATUSES } from '@jabita/core/order-status';
-import {
-  and,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  inArray,
-  like,
-  lt,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
-import type {
-  OrderItemRow,
-  OrderRow,
-  OrderTables,
-  QueueScope,
-  QueueSearch,
-} from '../../store/orders';
+import { and, desc, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import type { OrderRow, OrderTables } from '../../store/orders';
 import { events, orderItems, orders, photos } from '../schema/orders';
+import { orderSummary, orderWithItems } from './order-selections';
+import { queueOn, type Queue } from './queue';
 import { listerBy, rowsOf } from './rows';
 import {
   arg,
@@ -32,29 +17,34 @@ import {
   type Db,
 } from './statements';
 
-const orderWithItems = {
-  ...getTableColumns(orders),
-  items: sql<OrderItemRow[]>`(
-    select json_agg(item) from (
-      select product_id as "productId", name_es as "nameEs", name_en as "nameEn", unit,
-        keep_cold as "keepCold", image_id as "imageId", unit_price_cents as "unitPriceCents",
-        qty, missing_qty as "missingQty"
-      from order_items where order_id = orders.id order by position
-    ) item
-  )`,
-};
-
 type Finder = (args: object) => Promise<OrderRow[]>;
 
 export function orderTables(db: Db): OrderTables {
   return {
-    orders: orderTable(db),
-    events: { ...rowsOf(db, events), of: listerBy(db, events, events.orderId) },
-    photos: rowsOf(db, photos),
+    orders: { ...orderTable(db), ...queueOn(db) },
+    events: {
+      ...rowsOf(db, events),
+      of: listerBy(db, events, events.orderId),
+      anonymize: (ids, senderId) =>
+        run(
+          db
+            .update(events)
+            .set({
+              actorId: sql`nullif(${events.actorId}, ${senderId})`,
+              note: null,
+              photoId: null,
+            })
+            .where(isAnyOf(events.orderId, ids)),
+        ),
+    },
+    photos: {
+      ...rowsOf(db, photos),
+      deleteOf: (ids) => run(db.delete(photos).where(isAnyOf(photos.orderId, ids))),
+    },
   };
 }
 
-function orderTable(db: Db): OrderTables['orders'] {
+function orderTable(db: Db): Omit<OrderTables['orders'], keyof Queue> {
   const finder = (condition?: SQL): Finder =>
     prepared(() => db.select(orderWithItems).from(orders).where(condition));
 
@@ -76,7 +66,6 @@ function orderTable(db: Db): OrderTables['orders'] {
   const ofSender = eq(orders.profileId, arg('profileId'));
   const get = finder(hasId);
   const getMany = finder(isAnyOf(orders.id, arg('ids')));
-  const byNumbers = finder(isAnyOf(orders.number, arg('numbers')));
   const byKey = finder(and(ofSender, eq(orders.idempotencyKey, arg('key'))));
   const byToken = finder(eq(orders.trackingToken, arg('token')));
   const lock = locker(hasId);
@@ -105,26 +94,14 @@ function orderTable(db: Db): OrderTables['orders'] {
   return {
     get: (id) => first(get({ id })),
     getMany: (ids) => getMany({ ids }),
-    byNumbers: (numbers) => byNumbers({ numbers }),
+    byNumbers: (numbers) =>
+      db.select(orderSummary).from(orders).where(isAnyOf(orders.number, numbers)),
     byIdempotencyKey: (profileId, key) => first(byKey({ profileId, key })),
     byTrackingToken: (token) => first(byToken({ token })),
     lock: (id) => first(lock({ id })),
     lockAllOf: (profileId) => lockAll({ profileId }),
     history: (profileId, slice) => history({ profileId, ...slice }),
     countUnpaid: async (profileId) => (await unpaid({ profileId })).length,
-    queue: (search) =>
-      db
-        .select(orderWithItems)
-        .from(orders)
-        .where(matches(search))
-        .orderBy(orders.queueRank, orders.number)
-        .limit(search.limit),
-    countByStatus: (scope) =>
-      db
-        .select({ status: orders.status, count: count() })
-        .from(orders)
-        .where(within(scope))
-        .groupBy(orders.status),
     async tryInsert(row) {
       if (!(await wrote(insert(row)))) return false;
       const items = row.items.map((item, position) => ({ ...item, orderId: row.id, position }));
@@ -139,20 +116,4 @@ function orderTable(db: Db): OrderTables['orders'] {
           .where(and(eq(orderItems.orderId, orderId), eq(orderItems.productId, productId))),
       ),
   };
-}
-
-function within({ provinceId, rankBelow }: QueueScope): SQL | undefined {
-  return and(
-    provinceId && eq(orders.provinceId, provinceId),
-    rankBelow === undefined ? undefined : lt(orders.queueRank, rankBelow),
-  );
-}
-
-function matches({ status, words, after, ...scope }: QueueSearch): SQL | undefined {
-  return and(
-    within(scope),
-    status && eq(orders.status, status),
-    after && sql`(${orders.queueRank}, ${orders.number}) > (${after.queueRank}, ${after.number})`,
-    ...words.map((word) => like(orders.searchText, `%${word.replace(/[\\%_]/g, '\\$&')}%`)),
-  );
 }

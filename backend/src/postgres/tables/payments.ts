@@ -1,23 +1,33 @@
-import { and, desc, eq, inArray, lt } from 'drizzle-orm';
+import { and, desc, eq, lt } from 'drizzle-orm';
 import type { PaymentTables } from '../../store/payments';
-import { payments, refunds } from '../schema/payments';
+import { hasLineKey, payments, refunds } from '../schema/payments';
 import { finderBy, listerBy, rowsOf } from './rows';
-import type { Db } from './statements';
+import { isAnyOf, prepared, rowArgs, run, wrote, type Db } from './statements';
 
 export function paymentTables(db: Db): PaymentTables {
+  const insert = prepared(() =>
+    db.insert(payments).values(rowArgs(payments)).onConflictDoNothing(),
+  );
   return {
     payments: {
       ...rowsOf(db, payments),
+      tryInsert: (row) => wrote(insert(row)),
       byGatewayRef: finderBy(db, payments, payments.gatewayRef),
-      byIdempotencyKeys: (keys) =>
-        db.select().from(payments).where(inArray(payments.idempotencyKey, keys)),
+      byLineKeys: (keys) =>
+        db
+          .select()
+          .from(payments)
+          .where(and(hasLineKey, isAnyOf(payments.idempotencyKey, keys))),
       ofOrders: (ids) =>
-        db.select().from(payments).where(inArray(payments.orderId, ids)).orderBy(payments.seq),
+        db.select().from(payments).where(isAnyOf(payments.orderId, ids)).orderBy(payments.seq),
       of: listerBy(db, payments, payments.orderId),
+      forgetRawOf: (ids) =>
+        run(db.update(payments).set({ raw: null }).where(isAnyOf(payments.orderId, ids))),
     },
     refunds: {
       ...rowsOf(db, refunds),
       of: listerBy(db, refunds, refunds.orderId),
+      ofOrders: (ids) => db.select().from(refunds).where(isAnyOf(refunds.orderId, ids)),
       list: (state, { beforeSeq, limit }) =>
         db
           .select()

@@ -2,7 +2,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { ShoppingTables } from '../../store/shopping';
 import { cartItems, favorites, recipients, supportRequests } from '../schema/shopping';
 import { listerBy, rowsOf } from './rows';
-import { arg, nextSeq, prepared, run, wrote, type Db } from './statements';
+import { arg, isAnyOf, nextSeq, prepared, run, wrote, type Db } from './statements';
 
 export function shoppingTables(db: Db): ShoppingTables {
   const favoritesOf = listerBy(db, favorites, favorites.profileId);
@@ -29,8 +29,8 @@ export function shoppingTables(db: Db): ShoppingTables {
     },
     supportRequests: {
       ...rowsOf(db, supportRequests),
-      deleteAbout: (orderNumber) =>
-        run(db.delete(supportRequests).where(eq(supportRequests.orderNumber, orderNumber))),
+      deleteAbout: (numbers) =>
+        run(db.delete(supportRequests).where(isAnyOf(supportRequests.orderNumber, numbers))),
       deleteFrom: (email) =>
         run(db.delete(supportRequests).where(eq(supportRequests.email, email))),
     },

@@ -39,8 +39,8 @@ export async function run(query: PromiseLike<unknown>): Promise<void> {
   await query;
 }
 
-export function isAnyOf(column: PgColumn, list: Placeholder): SQL {
-  return sql`${column} = any(${list})`;
+export function isAnyOf(column: PgColumn, list: Placeholder | string[]): SQL {
+  return sql`${column} = any(${sql.param(list)})`;
 }
 
 function writableColumns(table: PgTable): [field: string, column: PgColumn][] {

@@ -15,3 +15,7 @@ INSERT INTO provinces (id, name, active, express_available) VALUES
   ('santiago-de-cuba', 'Santiago de Cuba', true, false),
   ('guantanamo', 'Guantánamo', true, false),
   ('isla-de-la-juventud', 'Isla de la Juventud', true, false);
+--> statement-breakpoint
+-- A common name is best found by walking the queue, and a rare one by its index.
+-- The default sample is too small to tell which a name is.
+ALTER TABLE "orders" ALTER COLUMN "search_text" SET STATISTICS 1000;
