@@ -15,6 +15,7 @@ const UNWANTED_FEATURES = [
 
 export default defineConfig({
   testDir: 'test/browser',
+  globalSetup: './test/browser/support/stocked-template.ts',
   // In this order, so that Metro bundles while the other workers run the rest.
   projects: [
     { name: 'dev', testMatch: ON_DEV_COMMAND },

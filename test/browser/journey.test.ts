@@ -30,6 +30,7 @@ test('a newcomer sends groceries to Cuba, and watches them arrive', async ({ sho
 
   await test.step('sign in and pick a province', async () => {
     await signIn(page, shop, senderAddress);
+    await expect(searchbox(page)).toBeVisible();
     await pick(page, 'Enviar a La Habana', 'Holguín');
     await expect(button(page, 'Enviar a Holguín')).toBeVisible();
     await expectPictures(page, 3);

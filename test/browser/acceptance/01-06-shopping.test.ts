@@ -9,6 +9,7 @@ import {
   dialog,
   heading,
   radio,
+  searchbox,
   tab,
   text,
   textbox,
@@ -31,6 +32,7 @@ test('1. a new install signs in to Home with its provinces, and empty Favourites
 }) => {
   const page = await openApp(null);
   await signIn(page, shop);
+  await expect(searchbox(page)).toBeVisible();
 
   await openAccessibly(button(page, 'Enviar a La Habana'));
   await expect(radio(dialog(page))).toHaveCount(16);

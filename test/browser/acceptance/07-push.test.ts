@@ -6,7 +6,7 @@ import { HOST } from '../../shop/processes';
 import { startDevCommand } from '../support/dev-command';
 import { catchNotifications, notificationsOn, tapLastNotification } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { button, radio, tab, text } from '../support/screen';
+import { button, radio, searchbox, tab, text } from '../support/screen';
 import {
   fillRecipient,
   openFromAccount,
@@ -39,11 +39,9 @@ test('7. a card payment turns the order paid, the timeline shows it, and a push 
     prepare: catchNotifications,
   });
   await signIn(page, dev);
-  await button(page, /Combo básico/)
-    .first()
-    .click();
-  await button(page, /^Añadir al carrito/).click();
-  await button(page, /^Ver carrito/).click();
+  await searchbox(page).fill('pollo entero');
+  await button(page, 'Añadir Pollo entero').click();
+  await tab(page, 'Carrito').click();
   await button(page, /^Continuar/).click();
   await button(page, /^¿Quién lo recibe\?/).click();
   await fillRecipient(page, CARIDAD);

@@ -1,7 +1,16 @@
 import { expectAccessible } from '../support/accessibility';
 import { returnToApp } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { button, dialog, heading, linesOf, radio, text, textbox } from '../support/screen';
+import {
+  button,
+  dialog,
+  heading,
+  linesOf,
+  radio,
+  searchbox,
+  text,
+  textbox,
+} from '../support/screen';
 import { confirmedOrder, payButton, thanks } from '../support/sender-screens';
 import { signIn } from '../support/sign-in';
 import { markDelivered, searchQueue, ticket } from '../support/staff-screens';
@@ -70,6 +79,7 @@ test("10. an invited friend's first delivery gives both accounts 500 points", as
   const friend = await openApp(null);
   await textbox(friend, /Código de invitación/).fill(host.profile.referralCode);
   const address = await signIn(friend, shop);
+  await expect(searchbox(friend)).toBeVisible();
   await button(friend, '0 pts').click();
   const order = await (await shop.sender({ address })).placePaidOrder();
 

@@ -1,4 +1,4 @@
-import { restartAt } from '../support/device';
+import { restartAt, returnToApp } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { cutApi, loseAnswer } from '../support/network';
 import { button, heading, radio, text } from '../support/screen';
@@ -40,19 +40,17 @@ test("only the API's answer decides whether one can pay", async ({ shop, openApp
   pageLog.expectFailedRequests();
   const { sender } = await readyToPay(shop);
   const page = await openApp(sender, 'checkout');
-  const networkSays = (isOnline) =>
-    page.evaluate((value) => {
-      Object.defineProperty(navigator, 'onLine', { value, configurable: true });
-      navigator.connection.dispatchEvent(new Event('change'));
-    }, isOnline);
   await radio(page, 'Transferencia').click();
 
   const reconnect = await cutApi(page);
-  await networkSays(true);
+  await returnToApp(page);
   await expect(button(page, /^Conéctate para pagar/)).toBeDisabled();
 
   await reconnect();
-  await networkSays(false);
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, 'onLine', { value: false });
+    navigator.connection.dispatchEvent(new Event('change'));
+  });
   await payButton(page).click();
   await expect(heading(page, 'Solo falta el pago')).toBeVisible();
 });

@@ -1,4 +1,5 @@
-import { MINUTE, SECOND } from '@jabita/core/time';
+import { SECOND } from '@jabita/core/time';
+import { stopClock } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { button, heading, tab, text } from '../support/screen';
 import { cartOf, readyToPay } from '../support/trade';
@@ -26,7 +27,7 @@ for (const [kind, address] of Object.entries(ROUTES)) {
     await expect.poll(() => tries).toBeGreaterThan(0);
 
     // With the clock stopped only a storm goes on, and it has as many turns as these round trips.
-    await page.clock.pauseAt(Date.now() + MINUTE);
+    await stopClock(page);
     const before = tries;
     await page.evaluate(async () => {
       for (let trip = 0; trip < 100; trip++) await (await fetch('/health')).text();

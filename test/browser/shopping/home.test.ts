@@ -2,7 +2,8 @@ import { expectAccessible } from '../support/accessibility';
 import { restartAt } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { pick, swipeLeft } from '../support/gestures';
-import { button, heading, picture, searchbox, tab, text, textbox } from '../support/screen';
+import { hold } from '../support/network';
+import { button, heading, picture, radio, searchbox, tab, text, textbox } from '../support/screen';
 import { hearts } from '../support/sender-screens';
 
 test('a visitor searches offline as they type, and a heart leads them to sign in', async ({
@@ -62,6 +63,23 @@ test('Home asks for a name, and its combos turn by arrow or by dragging', async 
 
   await button(page, 'Siguiente').click();
   await expect(picture(page, 'Combo de carnes, foto 2 de 4').last()).toBeInViewport();
+});
+
+test('the list of provinces stays open when the catalog arrives behind it', async ({
+  shop,
+  openApp,
+}) => {
+  let release;
+  const page = await openApp(await shop.sender(), '', {
+    prepare: async (page) => (release = await hold(page, '**/categories')),
+  });
+  await button(page, 'Enviar a La Habana').click();
+
+  release();
+  await expect(text(page, 'Combo básico').first()).toBeVisible();
+
+  await radio(page, 'Matanzas').click();
+  await expect(button(page, 'Enviar a Matanzas')).toBeVisible();
 });
 
 test('Home marks a paused province, shows its notice, and remembers what was chosen', async ({

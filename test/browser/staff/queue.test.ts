@@ -1,6 +1,7 @@
 import { CARIDAD } from '@jabita/backend/test/people';
-import { HOUR, MINUTE } from '@jabita/core/time';
+import { HOUR } from '@jabita/core/time';
 import { expectAccessible, openAccessibly } from '../support/accessibility';
+import { stopClock } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { button, heading, radio, text } from '../support/screen';
 import { openTicket, searchQueue, ticket, tickets } from '../support/staff-screens';
@@ -77,7 +78,7 @@ test('a burst of live messages costs a read at its start and one at its end', as
     },
   });
   await expect(text(page, 'Pedido creado')).toBeVisible();
-  await page.clock.pauseAt(Date.now() + MINUTE);
+  await stopClock(page);
   let reads = 0;
   page.on('request', (request) => (reads += Number(request.url().endsWith(order.id))));
 

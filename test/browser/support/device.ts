@@ -1,3 +1,5 @@
+import { MINUTE } from '@jabita/core/time';
+
 export const DESKTOP = { viewport: { width: 1280, height: 800 } };
 
 export const clipboardOf = (page) => () => page.evaluate('navigator.clipboard.readText()');
@@ -9,6 +11,9 @@ export async function restartAt(page, path = page.url()) {
   await savedOn(page);
   await page.goto(path);
 }
+
+/** Needs `clock.install`. It stops ahead of now, since a clock cannot be put back. */
+export const stopClock = (page) => page.clock.pauseAt(Date.now() + MINUTE);
 
 export const returnToApp = (page) =>
   page.evaluate("document.dispatchEvent(new Event('visibilitychange'))");

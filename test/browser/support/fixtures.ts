@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { HOST } from '../../shop/processes';
 import { startShop } from '../../shop/shop';
+import { SAMPLE_CATALOG } from './stocked-template';
 
 export { expect };
 
@@ -16,7 +17,10 @@ export const test = base.extend({
    */
   shop: [
     async ({}, use) => {
-      const shop = await startShop({ catalog: 'dev/catalog' });
+      const shop = await startShop({
+        catalog: SAMPLE_CATALOG,
+        template: process.env.STOCKED_TEMPLATE,
+      });
       await use(shop);
       await shop.close();
     },
