@@ -16,7 +16,8 @@ const products = rows.map(({ cells }) => {
 });
 
 const index = new SearchIndex(products);
-const namesFor = (typed) => index.find(typed).map(({ nameEs }) => nameEs);
+const namesFor = (typed, language = 'es') =>
+  index.find(typed, language).map(({ nameEs }) => nameEs);
 
 test.each([
   ['cafe', /^Café/],
@@ -45,6 +46,11 @@ test.each([
   expect(namesFor(byEar)).toEqual(namesFor(right));
 });
 
+test("a single letter finds the names that start with it in the reader's language", () => {
+  expect(new Set(namesFor('p').map(([initial]) => initial))).toEqual(new Set('P'));
+  expect(namesFor('w', 'en')).toContain('Arroz blanco');
+});
+
 test('a keyword finds products that do not have it in their name', () => {
   expect(namesFor('puerco')).toEqual(
     expect.arrayContaining(['Bistec de cerdo', 'Chuletas de cerdo', 'Lomo de cerdo']),
@@ -67,5 +73,5 @@ test.each(['televisor', '(*', ''])('%j finds nothing', (typed) => {
 test('an index that is only partly prepared still finds everything', () => {
   const early = new SearchIndex(products);
   expect(early.prepareSome()).toBe(true);
-  expect(early.find(products.at(-1).nameEs)).toContain(products.at(-1));
+  expect(early.find(products.at(-1).nameEs, 'es')).toContain(products.at(-1));
 });

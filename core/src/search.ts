@@ -1,4 +1,5 @@
 import MiniSearch, { type SearchOptions } from 'minisearch';
+import type { Language } from './preferences';
 import { fold } from './text';
 
 export interface Searchable {
@@ -39,7 +40,7 @@ function soundOf(text: string): string {
 
 /** Compares words as `simplify` gives them. */
 class WordIndex<Item extends Searchable> {
-  private readonly indexed = new Map<string, { item: Item; names: string[] }>();
+  private readonly indexed = new Map<string, { item: Item } & Record<Language, string>>();
   private readonly index: MiniSearch<Item>;
 
   constructor(private readonly simplify: (text: string) => string) {
@@ -51,15 +52,27 @@ class WordIndex<Item extends Searchable> {
         combineWith: 'AND',
         boost: { nameEs: 4, nameEn: 4 },
         // Whoever types "leche" wants "Leche entera" before "Dulce de leche".
-        boostDocument: (id: string, word) =>
-          this.indexed.get(id)?.names.some((name) => name.startsWith(word)) ? 2 : 1,
+        boostDocument: (id: string, word) => {
+          const names = this.indexed.get(id);
+          return names?.es.startsWith(word) || names?.en.startsWith(word) ? 2 : 1;
+        },
       },
     });
   }
 
   add(item: Item): void {
     this.index.add(item);
-    this.indexed.set(item.id, { item, names: [item.nameEs, item.nameEn].map(this.simplify) });
+    this.indexed.set(item.id, {
+      item,
+      es: this.simplify(item.nameEs),
+      en: this.simplify(item.nameEn),
+    });
+  }
+
+  withInitial(letter: string, language: Language): Item[] {
+    return [...this.indexed.values()]
+      .filter((names) => names[language].startsWith(letter))
+      .map(({ item }) => item);
   }
 
   /** Undefined when nothing matches. */
@@ -90,9 +103,11 @@ export class SearchIndex<Item extends Searchable> {
   }
 
   /** Best first. Near misses count only when nothing matches, so "pollo" never brings "polvo". */
-  find(typed: string): Item[] {
+  find(typed: string, language: Language): Item[] {
     while (this.prepareSome());
     const words = wordsOf(typed);
+    // Nearly everything has some word that starts with a given letter.
+    if (words.length === 1) return this.bySpelling.withInitial(words, language);
     return (
       this.bySpelling.find(words) ??
       this.bySound.find(words) ??

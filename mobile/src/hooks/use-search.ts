@@ -1,5 +1,6 @@
 import { SearchIndex, type Searchable } from '@jabita/core/search';
 import { useEffect, useMemo } from 'react';
+import { useWording } from '../i18n/wording';
 
 /**
  * The items that match, best first, or undefined while nothing is typed. The index is built ahead
@@ -9,6 +10,7 @@ export function useSearch<Item extends Searchable>(
   items: readonly Item[],
   typed: string,
 ): Item[] | undefined {
+  const { language } = useWording();
   const index = useMemo(() => new SearchIndex(items), [items]);
 
   useEffect(() => {
@@ -18,5 +20,8 @@ export function useSearch<Item extends Searchable>(
     return () => clearTimeout(timer);
   }, [index]);
 
-  return useMemo(() => (typed.trim() ? index.find(typed) : undefined), [index, typed]);
+  return useMemo(
+    () => (typed.trim() ? index.find(typed, language) : undefined),
+    [index, typed, language],
+  );
 }

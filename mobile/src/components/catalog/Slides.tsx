@@ -22,7 +22,7 @@ function useTrackModule(isNeeded: boolean): typeof TrackModule | undefined {
   return loaded;
 }
 
-/** A carousel that is only its first slide until its code arrives. Other items need another `key`. */
+/** A carousel that is only its first slide until its code arrives. Another count needs another `key`. */
 export function Slides<Item>({ items, renderSlide, height }: Props<Item>): ReactNode {
   const hasSeveral = items.length > 1;
   const track = useTrackModule(hasSeveral);

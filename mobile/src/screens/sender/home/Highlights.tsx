@@ -9,6 +9,8 @@ import { useShell } from '../../../hooks/use-shell';
 import { ComboBanner } from './ComboBanner';
 import { NameCard } from './NameCard';
 
+const MOST_COMBOS = 6;
+
 interface Props {
   categories: Category[];
   onSale: Product[];
@@ -29,7 +31,7 @@ export const Highlights = memo(function Highlights({ categories, onSale }: Props
       <CategoryChips categories={categories} onChoose={openCategory} />
       {account.isSignedIn && <HomeOrderCards />}
       <NameCard />
-      <ComboBanner onSale={onSale} />
+      <ComboBanner combos={onSale.filter(({ isCombo }) => isCombo).slice(0, MOST_COMBOS)} />
     </Column>
   );
 });

@@ -17,7 +17,7 @@ export const ProductSearchBox = memo(function ProductSearchBox({ onSearch }: Pro
       value={typed}
       onChangeText={(text) => {
         setTyped(text);
-        startTransition(() => onSearch(text));
+        startTransition(() => onSearch(text.trim()));
       }}
     />
   );
