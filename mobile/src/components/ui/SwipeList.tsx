@@ -47,6 +47,8 @@ export function SwipeList<Item>({
           />
         </View>
       )}
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
       rightOpenValue={-REVEALED}
       disableRightSwipe
       // Measured only once, the red would stick out from under a row that has since shrunk.

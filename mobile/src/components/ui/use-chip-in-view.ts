@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 import { size } from '../../theme/tokens';
 
@@ -10,12 +10,21 @@ export function useChipInView(
   chosenId: string | undefined,
 ): [strip: RefObject<ScrollView | null>, noteStart: (id: string, x: number) => void] {
   const strip = useRef<ScrollView>(null);
-  const [starts, setStarts] = useState<Record<string, number>>({});
-  const chosenStart = starts[chosenId ?? ''] ?? 0;
+  const starts = useRef(new Map<string | undefined, number>());
+
+  const showChosen = useCallback(() => {
+    const start = starts.current.get(chosenId) ?? 0;
+    strip.current?.scrollTo({ x: Math.max(0, start - LEAD_IN) });
+  }, [chosenId]);
 
   useEffect(() => {
-    strip.current?.scrollTo({ x: Math.max(0, chosenStart - LEAD_IN) });
-  }, [chosenStart]);
+    if (starts.current.size > 0) showChosen();
+  }, [showChosen]);
 
-  return [strip, (id, x) => setStarts((known) => ({ ...known, [id]: x }))];
+  function noteStart(id: string, x: number): void {
+    starts.current.set(id, x);
+    if (id === chosenId) showChosen();
+  }
+
+  return [strip, noteStart];
 }

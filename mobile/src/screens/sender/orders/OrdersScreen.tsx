@@ -29,6 +29,9 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>): ReactNode {
           <FlatList
             data={orders}
             renderItem={({ item }) => <OrderRow order={item} />}
+            initialNumToRender={4}
+            maxToRenderPerBatch={3}
+            windowSize={7}
             contentContainerStyle={[pageContent, styles.tall]}
             refreshControl={<PullToRefresh query={query} />}
             onEndReached={onEndReached}

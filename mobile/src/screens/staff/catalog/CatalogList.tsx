@@ -69,6 +69,8 @@ export function CatalogList({ products, query, openId, onEdit }: Props): ReactNo
       renderItem={({ item }) => (
         <CatalogRow product={item} isOpen={item.id === openId} onEdit={onEdit} />
       )}
+      initialNumToRender={6}
+      maxToRenderPerBatch={6}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh query={query} />}

@@ -53,6 +53,8 @@ export function TicketList({ queue, selection, openId, onOpen }: Props): ReactNo
         onEndReached={onEndReached}
         refreshControl={<PullToRefresh query={query} />}
         keyboardShouldPersistTaps="handled"
+        initialNumToRender={3}
+        maxToRenderPerBatch={3}
         windowSize={7}
         style={styles.list}
         contentContainerStyle={[pageContent, styles.content]}
