@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { stylesFor } from './styles-for';
 import { size, space } from './tokens';
 
 export const layout = StyleSheet.create({
@@ -8,6 +9,8 @@ export const layout = StyleSheet.create({
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   padded: { padding: space.lg, gap: space.md },
 });
+
+export const gaps = StyleSheet.create(stylesFor(space, (gap) => ({ gap })));
 
 /** For the `contentContainerStyle` of a screen's list or scroll view. */
 export const pageContent = [layout.column, layout.padded];

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space, type Space } from '../../theme/tokens';
+import { gaps } from '../../theme/layout';
+import type { Space } from '../../theme/tokens';
 
 interface Props extends ViewProps {
   gap?: Space;
@@ -12,7 +13,7 @@ interface Props extends ViewProps {
 export function Row({ gap = 'sm', spread, wrap, style, ...rest }: Props): ReactNode {
   return (
     <View
-      style={[styles.row, { gap: space[gap] }, spread && styles.spread, wrap && styles.wrap, style]}
+      style={[styles.row, gaps[gap], spread && styles.spread, wrap && styles.wrap, style]}
       {...rest}
     />
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
-import { useColors } from '../../theme/theme';
+import { stylesFor } from '../../theme/styles-for';
+import { themedStyles } from '../../theme/theme';
 import { typography, type TextVariant } from '../../theme/tokens';
 
 interface Props extends TextProps {
@@ -17,13 +18,14 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
-      style={[styles[variant], { color: colors[color] }, centered && styles.centered, style]}
+      style={[styles[variant], inks[color], centered && styles.centered, style]}
       {...rest}
     />
   );
 }
 
+const useInks = themedStyles((colors) => stylesFor(colors, (color) => ({ color })));
 const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });
