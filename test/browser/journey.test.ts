@@ -3,7 +3,7 @@ import { choosePhoto } from './support/files';
 import { expect, test } from './support/fixtures';
 import { pick } from './support/gestures';
 import { button, heading, linesOf, picture, searchbox, tab, text } from './support/screen';
-import { fillRecipient, payAtGateway, reachedStep } from './support/sender-screens';
+import { fillRecipient, findProduct, payAtGateway, reachedStep } from './support/sender-screens';
 import { newAddress, signIn } from './support/sign-in';
 import { searchQueue, ticket } from './support/staff-screens';
 import { RAMON } from './support/trade';
@@ -43,7 +43,7 @@ test('a newcomer sends groceries to Cuba, and watches them arrive', async ({ sho
     await expectPictures(page, 5);
     await button(page, 'Atrás').click();
 
-    await searchbox(page).fill('pollo entero');
+    await findProduct(page, 'pollo entero');
     await button(page, /^Pollo entero/).click();
     await button(page, /^Añadir al carrito/).click();
     await expect(text(page, /^Disponible en Holguín/)).toBeVisible();

@@ -6,9 +6,10 @@ import { HOST } from '../../shop/processes';
 import { startDevCommand } from '../support/dev-command';
 import { catchNotifications, notificationsOn, tapLastNotification } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { button, radio, searchbox, tab, text } from '../support/screen';
+import { button, radio, tab, text } from '../support/screen';
 import {
   fillRecipient,
+  findProduct,
   openFromAccount,
   payAtGateway,
   reachedStep,
@@ -39,7 +40,7 @@ test('7. a card payment turns the order paid, the timeline shows it, and a push 
     prepare: catchNotifications,
   });
   await signIn(page, dev);
-  await searchbox(page).fill('pollo entero');
+  await findProduct(page, 'pollo entero');
   await button(page, 'Añadir Pollo entero').click();
   await tab(page, 'Carrito').click();
   await button(page, /^Continuar/).click();

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { fill, pick } from './gestures';
-import { button, heading, linesOf, tab, text } from './screen';
+import { button, heading, linesOf, searchbox, tab, text } from './screen';
 
 export const thanks = (page) => heading(page, '¡Gracias por tu pedido!');
 export const payButton = (page) => button(page, /^(Pagar|Pay) /);
@@ -16,6 +16,12 @@ export const reachedStep = (page, step) =>
 
 /** One for each product of a list, named after it. */
 export const hearts = (page) => button(page, /^(Guardar en|Quitar de) favoritos/);
+
+/** Until its one result shows, the product's tile on a shelf can answer to the same name. */
+export async function findProduct(page, name) {
+  await searchbox(page).fill(name);
+  await expect(text(page, /^1 producto en /)).toBeVisible();
+}
 
 export async function openFromAccount(page, name) {
   await tab(page, 'Cuenta').click();
