@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AccountTables, KeySet } from '../../store/accounts';
@@ -89,16 +90,24 @@ function profileTable(db: Db): AccountTables['profiles'] {
 }
 
 function sessionTable(db: Db): AccountTables['sessions'] {
-  const withProfile = prepared(() =>
+  const withProfiles = prepared(() =>
     db
-      .select({ lastUsedAt: sessions.lastUsedAt, profile: profiles })
+      .select({ id: sessions.id, lastUsedAt: sessions.lastUsedAt, profile: profiles })
       .from(sessions)
       .innerJoin(profiles, eq(profiles.id, sessions.profileId))
-      .where(eq(sessions.id, arg('id'))),
+      .where(isAnyOf(sessions.id, arg('ids'))),
+  );
+  // Requests that arrive together share one query. Nothing is kept, so a sign-out holds at once.
+  const lookUps = new DataLoader(
+    async (ids: readonly string[]) => {
+      const byId = new Map((await withProfiles({ ids })).map((row) => [row.id, row]));
+      return ids.map((id) => byId.get(id));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
   );
   return {
     ...rowsOf(db, sessions),
-    withProfile: (id) => first(withProfile({ id })),
+    withProfile: (id) => lookUps.load(id),
     deleteUnusedSince(moment, profileId) {
       const whose = profileId ? eq(sessions.profileId, profileId) : undefined;
       return run(db.delete(sessions).where(and(lt(sessions.lastUsedAt, moment), whose)));
