@@ -51,6 +51,17 @@ export default defineConfig({
           maxWorkers: 5,
         },
       },
+      {
+        extends: true,
+        test: {
+          name: 'release',
+          include: ['test/release/*.test.ts'],
+          testTimeout: 400_000,
+          // Bundles while the fault tests wait.
+          sequence: { groupOrder: 1 },
+          maxWorkers: 5,
+        },
+      },
     ],
   },
 });
