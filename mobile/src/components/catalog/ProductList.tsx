@@ -1,9 +1,9 @@
 import type { Product } from '@jabita/core/api/catalog';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, type ListRenderItem, type ViewStyle } from 'react-native';
-import { pageContent } from '../../theme/layout';
 import type { Query } from '../../types/query';
 import { PullToRefresh } from '../states/PullToRefresh';
+import { listContent, SPACED_ROWS } from '../ui/spaced-rows';
 import { ProductRow } from './ProductRow';
 
 interface Props {
@@ -19,6 +19,7 @@ const renderRow: ListRenderItem<Product> = ({ item }) => <ProductRow product={it
 export function ProductList({ products, query, empty, contentStyle }: Props): ReactNode {
   return (
     <FlatList
+      {...SPACED_ROWS}
       data={products}
       renderItem={renderRow}
       initialNumToRender={6}
@@ -26,7 +27,7 @@ export function ProductList({ products, query, empty, contentStyle }: Props): Re
       windowSize={7}
       ListEmptyComponent={empty}
       refreshControl={<PullToRefresh query={query} />}
-      contentContainerStyle={[pageContent, styles.content, contentStyle]}
+      contentContainerStyle={[listContent, styles.content, contentStyle]}
     />
   );
 }

@@ -5,13 +5,13 @@ import { MoreButton } from '../../../components/states/MoreButton';
 import { PullToRefresh } from '../../../components/states/PullToRefresh';
 import { Signpost } from '../../../components/states/Signpost';
 import { Screen } from '../../../components/ui/Screen';
+import { listContent, SPACED_ROWS } from '../../../components/ui/spaced-rows';
 import { TopBar } from '../../../components/ui/TopBar';
 import { useMoreAtEnd } from '../../../hooks/use-more-at-end';
 import { useWording } from '../../../i18n/wording';
 import { selectOrders } from '../../../store/orders';
 import { useOrdersInfiniteQuery } from '../../../store/orders-api';
 import { useAppSelector } from '../../../store/store';
-import { pageContent } from '../../../theme/layout';
 import type { ScreenProps } from '../../../types/routes';
 import { OrderRow } from './OrderRow';
 
@@ -27,12 +27,13 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>): ReactNode {
       <Loaded query={query}>
         {() => (
           <FlatList
+            {...SPACED_ROWS}
             data={orders}
             renderItem={({ item }) => <OrderRow order={item} />}
             initialNumToRender={4}
             maxToRenderPerBatch={3}
             windowSize={7}
-            contentContainerStyle={[pageContent, styles.tall]}
+            contentContainerStyle={[listContent, styles.tall]}
             refreshControl={<PullToRefresh query={query} />}
             onEndReached={onEndReached}
             onEndReachedThreshold={1}

@@ -5,8 +5,8 @@ import { PullToRefresh } from '../../../components/states/PullToRefresh';
 import { Signpost } from '../../../components/states/Signpost';
 import { Column } from '../../../components/ui/Column';
 import { SearchBox } from '../../../components/ui/SearchBox';
+import { listContent, SPACED_ROWS } from '../../../components/ui/spaced-rows';
 import { useWording } from '../../../i18n/wording';
-import { pageContent } from '../../../theme/layout';
 import type { Query } from '../../../types/query';
 import { CatalogRow } from './CatalogRow';
 import { CatalogTools } from './CatalogTools';
@@ -65,6 +65,7 @@ export function CatalogList({ products, query, openId, onEdit }: Props): ReactNo
 
   return (
     <FlatList
+      {...SPACED_ROWS}
       data={useFoundProducts(products, typed, view)}
       renderItem={({ item }) => (
         <CatalogRow product={item} isOpen={item.id === openId} onEdit={onEdit} />
@@ -74,7 +75,7 @@ export function CatalogList({ products, query, openId, onEdit }: Props): ReactNo
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh query={query} />}
-      contentContainerStyle={pageContent}
+      contentContainerStyle={listContent}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
     />

@@ -4,11 +4,11 @@ import { FlatList, StyleSheet } from 'react-native';
 import { LastUpdated } from '../../../components/states/LastUpdated';
 import { MoreButton } from '../../../components/states/MoreButton';
 import { PullToRefresh } from '../../../components/states/PullToRefresh';
+import { listContent, SPACED_ROWS } from '../../../components/ui/spaced-rows';
 import { useMoreAtEnd } from '../../../hooks/use-more-at-end';
 import { useNow } from '../../../hooks/use-now';
 import { useOnReturn } from '../../../hooks/use-on-return';
 import { useWording } from '../../../i18n/wording';
-import { pageContent } from '../../../theme/layout';
 import { space } from '../../../theme/tokens';
 import { EmptyQueue } from './EmptyQueue';
 import { QueueHeader } from './QueueHeader';
@@ -34,6 +34,7 @@ export function TicketList({ queue, selection, openId, onOpen }: Props): ReactNo
   return (
     <>
       <FlatList
+        {...SPACED_ROWS}
         data={queue.orders}
         keyExtractor={(order) => order.id}
         renderItem={({ item }) => (
@@ -57,7 +58,7 @@ export function TicketList({ queue, selection, openId, onOpen }: Props): ReactNo
         maxToRenderPerBatch={3}
         windowSize={7}
         style={styles.list}
-        contentContainerStyle={[pageContent, styles.content]}
+        contentContainerStyle={[listContent, styles.content]}
       />
       <LastUpdated query={query} />
     </>
