@@ -1,14 +1,6 @@
-import {
-  Fragment,
-  memo,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import type { Product } from '@jabita/core/api/catalog';
+import { memo, startTransition, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { FlatList, Platform, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { EmptyProvince } from '../../../components/catalog/EmptyProvince';
 import { ProductRow } from '../../../components/catalog/ProductRow';
 import { PullToRefresh } from '../../../components/states/PullToRefresh';
@@ -24,7 +16,9 @@ import { ProductSearchBox } from './ProductSearchBox';
 import { SearchOutcome } from './SearchOutcome';
 import { Shelf } from './Shelf';
 import { shelvesOf } from './shelves';
-import { TOP_SHELVES, useEntries, type Entry } from './use-entries';
+import { useResultsInView } from './use-results-in-view';
+
+const SHELVES_AT_A_TIME = 2;
 
 interface Props {
   catalog: Catalog;
@@ -32,16 +26,18 @@ interface Props {
 }
 
 /** A result goes by its place, so that a keystroke refills the rows instead of mounting others. */
-const keyOf = (entry: Entry, place: number): string =>
-  'products' in entry ? entry.id : `#${place}`;
+const keyOf = (_product: Product, place: number): string => String(place);
 
-const renderEntry = ({ item }: { item: Entry }): ReactElement => (
+const renderResult: ListRenderItem<Product> = ({ item }) => (
   <View style={[layout.column, styles.entry]}>
-    {'products' in item ? <Shelf category={item} /> : <ProductRow product={item} />}
+    <ProductRow product={item} />
   </View>
 );
 
-/** Shelves and search results take turns in one list, so that the search box keeps its focus. */
+/**
+ * The list's rows are search results. The shelves come as the page scrolls, and stand in its
+ * header with the search box, so that a search unmounts neither.
+ */
 export const Storefront = memo(function Storefront({ catalog, refetch }: Props): ReactNode {
   const { categories, products } = catalog;
   const [sought, setSought] = useState('');
@@ -49,8 +45,11 @@ export const Storefront = memo(function Storefront({ catalog, refetch }: Props):
   const found = useOnSale(matches);
   const onSale = useOnSale(products);
   const shelves = useMemo(() => shelvesOf(categories, onSale), [categories, onSale]);
-  const entries = useEntries(sought, found, shelves);
-  const list = useRef<FlatList<Entry>>(null);
+  const results = useResultsInView(sought, found);
+  const [shelfCount, setShelfCount] = useState(SHELVES_AT_A_TIME);
+  const addShelves = (): void =>
+    startTransition(() => setShelfCount(shelfCount + SHELVES_AT_A_TIME));
+  const list = useRef<FlatList<Product>>(null);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -68,23 +67,27 @@ export const Storefront = memo(function Storefront({ catalog, refetch }: Props):
           <Highlights categories={categories} onSale={onSale} />
           {onSale.length === 0 && <EmptyProvince />}
         </View>
-        {shelves.slice(0, TOP_SHELVES).map((item) => (
-          <Fragment key={item.id}>{renderEntry({ item })}</Fragment>
+        {shelves.slice(0, shelfCount).map((category) => (
+          <View key={category.id} style={[layout.column, styles.entry]}>
+            <Shelf category={category} />
+          </View>
         ))}
       </Folded>
     </>
   );
 
   return (
-    <FlatList<Entry>
+    <FlatList
       ref={list}
-      data={entries}
+      data={results}
       keyExtractor={keyOf}
-      renderItem={renderEntry}
+      renderItem={renderResult}
       ListHeaderComponent={header}
-      initialNumToRender={matches ? 5 : 1}
-      maxToRenderPerBatch={matches ? 3 : 1}
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
       windowSize={3}
+      onEndReached={matches ? undefined : addShelves}
+      onEndReachedThreshold={0.5}
       // On Android, clipping takes the focus from a field in the header.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
