@@ -2,10 +2,10 @@ import type { ImportResult } from '@jabita/core/api/staff-catalog';
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Column } from '../../../components/ui/Column';
+import { listContent, SPACED_ROWS } from '../../../components/ui/spaced-rows';
 import { Text } from '../../../components/ui/Text';
 import { useWording } from '../../../i18n/wording';
 import { useCategoriesQuery } from '../../../store/staff-catalog-api';
-import { pageContent } from '../../../theme/layout';
 import { ChangeCard } from './ChangeCard';
 import { PreviewCounts } from './PreviewCounts';
 
@@ -22,10 +22,11 @@ export function PreviewList({ preview, children }: Props): ReactNode {
 
   return (
     <FlatList
+      {...SPACED_ROWS}
       data={preview?.changes}
       keyExtractor={({ sku }) => sku}
       renderItem={({ item }) => <ChangeCard change={item} categories={categories} />}
-      contentContainerStyle={pageContent}
+      contentContainerStyle={listContent}
       ListHeaderComponent={
         <Column gap="md">
           {children}

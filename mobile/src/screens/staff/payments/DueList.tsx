@@ -3,10 +3,10 @@ import { FlatList } from 'react-native';
 import { Loaded } from '../../../components/states/Loaded';
 import { PullToRefresh } from '../../../components/states/PullToRefresh';
 import { Signpost } from '../../../components/states/Signpost';
+import { listContent, SPACED_ROWS } from '../../../components/ui/spaced-rows';
 import { useMoreAtEnd } from '../../../hooks/use-more-at-end';
 import { useWording } from '../../../i18n/wording';
 import { itemsOf } from '../../../store/pages';
-import { pageContent } from '../../../theme/layout';
 import type { PagedQuery } from '../../../types/query';
 
 interface Props<Due> {
@@ -36,11 +36,12 @@ export function DueList<Due extends { id: string }>({
     <Loaded query={query}>
       {() => (
         <FlatList
+          {...SPACED_ROWS}
           data={dues}
           renderItem={({ item }) => <Item due={item} />}
           onEndReached={onEndReached}
           refreshControl={<PullToRefresh query={query} />}
-          contentContainerStyle={pageContent}
+          contentContainerStyle={listContent}
           ListHeaderComponent={header}
           ListEmptyComponent={
             <Signpost

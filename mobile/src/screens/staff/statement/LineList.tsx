@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Signpost } from '../../../components/states/Signpost';
 import { Column } from '../../../components/ui/Column';
+import { listContent, SPACED_ROWS } from '../../../components/ui/spaced-rows';
 import { Text } from '../../../components/ui/Text';
 import { useWording } from '../../../i18n/wording';
-import { pageContent } from '../../../theme/layout';
 import { groupOf, GROUPS } from './findings';
 import { LineCard } from './LineCard';
 
@@ -26,6 +26,7 @@ export function LineList({ lines, readAgain, children }: Props): ReactNode {
 
   return (
     <FlatList
+      {...SPACED_ROWS}
       data={rows}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.key)}
       renderItem={({ item }) =>
@@ -38,7 +39,7 @@ export function LineList({ lines, readAgain, children }: Props): ReactNode {
         )
       }
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={pageContent}
+      contentContainerStyle={listContent}
       ListHeaderComponent={<Column gap="md">{children}</Column>}
       ListEmptyComponent={
         lines && (
