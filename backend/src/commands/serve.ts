@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { CURRENCIES } from '@jabita/core/money';
 import { SECOND } from '@jabita/core/time';
-import type { Logger } from 'pino';
+import { destination, type Logger } from 'pino';
 import type { Api } from '../http/api';
 import { codeOf } from '../http/failures';
 import { jobHandlers } from '../jobs';
@@ -21,7 +21,8 @@ const STOP_WITHIN_MS = 25 * SECOND;
 
 /** Serves requests and runs jobs until the process is told to stop. */
 export async function serve(settings: Settings): Promise<void> {
-  const log = createLog('info');
+  // Lines that come together are written together. pino writes the last ones as the process exits.
+  const log = createLog('info', destination({ sync: false }));
   // Node's own report would print the error's message, which can quote personal details.
   process.on('uncaughtException', (error) => quit(log, 'crashed', error));
 

@@ -19,6 +19,10 @@ export function securityHeaders(sources?: Record<string, string[]>): onRequestHo
     // On the web, the sign-in window hands its result to the window that opened it.
     crossOriginOpenerPolicy: false,
     crossOriginResourcePolicy: { policy: 'cross-origin' },
+    // These serve only browsers and plug-ins that are gone, and would ride on every answer.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   });
   return (request, reply, done) => setHeaders(request.raw, reply.raw, () => done());
 }
