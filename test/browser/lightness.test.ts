@@ -1,4 +1,4 @@
-import { workDuring } from '../../bench/app/probes';
+import { probe, workDuring } from '../../bench/app/probes';
 import { weighFirstScreen } from '../../bench/app/weight';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
@@ -58,4 +58,19 @@ test('a search puts the shelves out of reach, and clearing it brings them all ba
   await expect(button(page, 'Ver todo: Arroz y granos')).toBeVisible();
   const { nameEs } = (await shop.visitor.get('/categories')).at(-1);
   await scrollUntilSeen(button(page, `Ver todo: ${nameEs}`));
+});
+
+test('a long list holds only the rows near the screen, whatever its height', async ({
+  openApp,
+}) => {
+  const page = await openApp(null, 'shop');
+  await expect(button(page, /^Añadir/).nth(10)).toBeAttached();
+  await page.evaluate(await probe('paint'));
+
+  // Steps small enough that the list's window ends between two rows at one of them.
+  for (let height = 844; height < 880; height += 2) {
+    await page.setViewportSize({ width: 390, height });
+    await page.evaluate('untilIdle()');
+    expect(await button(page, /^Añadir/).count()).toBeLessThan(40);
+  }
 });
