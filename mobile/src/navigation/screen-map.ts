@@ -14,7 +14,7 @@ export interface Tab<Name extends keyof TabRoutes> extends Destination<Name> {
   icons: [idle: IconName, active: IconName];
 }
 
-export type PushedName = Exclude<keyof StackRoutes, 'Tabs' | 'Welcome'>;
+type PushedName = Exclude<keyof StackRoutes, 'Tabs' | 'Welcome'>;
 
 /** Every screen of one role. The navigators, the sidebar and the addresses are made from it. */
 export interface ScreenMap {

@@ -1,6 +1,7 @@
 import type { Category } from '@jabita/core/api/catalog';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useChipInView } from '../../hooks/use-chip-in-view';
 import { useIsWide } from '../../hooks/use-is-wide';
 import { useWording } from '../../i18n/wording';
 import { space } from '../../theme/tokens';
@@ -8,7 +9,6 @@ import { Chip } from '../ui/Chip';
 import { ChipStrip } from '../ui/ChipStrip';
 import { Row } from '../ui/Row';
 import { Thumbnail } from '../ui/Thumbnail';
-import { useChipInView } from '../ui/use-chip-in-view';
 
 interface Props {
   categories: Category[];

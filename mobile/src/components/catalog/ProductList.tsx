@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, type ListRenderItem, type ViewStyle } from 'react
 import type { Query } from '../../types/query';
 import { PullToRefresh } from '../states/PullToRefresh';
 import { listContent, SPACED_ROWS } from '../ui/spaced-rows';
-import { ProductRow } from './ProductRow';
+import { ListedProduct } from './ListedProduct';
 
 interface Props {
   products: Product[];
@@ -14,7 +14,7 @@ interface Props {
   contentStyle?: ViewStyle;
 }
 
-const renderRow: ListRenderItem<Product> = ({ item }) => <ProductRow product={item} />;
+const renderRow: ListRenderItem<Product> = ({ item }) => <ListedProduct product={item} />;
 
 export function ProductList({ products, query, empty, contentStyle }: Props): ReactNode {
   return (

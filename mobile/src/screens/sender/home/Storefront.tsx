@@ -2,7 +2,7 @@ import type { Product } from '@jabita/core/api/catalog';
 import { memo, startTransition, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, Platform, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { EmptyProvince } from '../../../components/catalog/EmptyProvince';
-import { ProductRow } from '../../../components/catalog/ProductRow';
+import { ListedProduct } from '../../../components/catalog/ListedProduct';
 import { PullToRefresh } from '../../../components/states/PullToRefresh';
 import { useOnSale } from '../../../hooks/use-on-sale';
 import { useSearch } from '../../../hooks/use-search';
@@ -30,7 +30,7 @@ const keyOf = (_product: Product, place: number): string => String(place);
 
 const renderResult: ListRenderItem<Product> = ({ item }) => (
   <View style={[layout.column, styles.entry]}>
-    <ProductRow product={item} />
+    <ListedProduct product={item} />
   </View>
 );
 

@@ -2,7 +2,7 @@ import { CLOSED_STATUSES, UNDER_WAY_STATUSES } from '@jabita/core/order-status';
 import type { ReactNode } from 'react';
 import { Chip } from '../../../components/ui/Chip';
 import { ChipStrip } from '../../../components/ui/ChipStrip';
-import { useChipInView } from '../../../components/ui/use-chip-in-view';
+import { useChipInView } from '../../../hooks/use-chip-in-view';
 import { useWording } from '../../../i18n/wording';
 import type { Filter } from './use-queue';
 

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
-import { size } from '../../theme/tokens';
+import { size } from '../theme/tokens';
 
 /** Left in view before the chosen chip, to show that the strip goes on. */
 const LEAD_IN = size.target * 2;

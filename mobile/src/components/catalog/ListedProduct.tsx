@@ -22,7 +22,11 @@ import { Price } from './Price';
 /** A price beside an open stepper. On a narrow phone the picture gives way to it. */
 const DETAILS_WIDTH = 200;
 
-export const ProductRow = memo(function ProductRow({ product }: { product: Product }): ReactNode {
+export const ListedProduct = memo(function ListedProduct({
+  product,
+}: {
+  product: Product;
+}): ReactNode {
   const styles = useStyles();
   const { t, nameOf } = useWording();
   const navigation = useAppNavigation();
