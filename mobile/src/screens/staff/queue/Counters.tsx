@@ -34,6 +34,6 @@ export function Counters({ counts, onChoose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: space.xs },
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.xs },
   counter: { flexGrow: 1, alignItems: 'center', paddingVertical: space.sm },
 });
