@@ -38,5 +38,5 @@ test('no second payment is offered until the gateway’s page has had time to co
 
   await expect(button(page, /^Abriendo/)).toBeDisabled();
   await page.clock.fastForward(15 * SECOND);
-  await expect(button(page, /^Intentar de nuevo/)).toBeEnabled();
+  await expect(button(page, /^Intentar de nuevo 45,00/)).toBeEnabled();
 });
