@@ -52,3 +52,11 @@ export function totalsOf(purchase: Purchase): Totals {
 export function unitsIn(lines: { qty: number }[]): number {
   return sumOf(lines, (line) => line.qty);
 }
+
+/** Only the exact total, in the order's own currency, pays it. */
+export function paysInFull(
+  money: { amountCents: number; currency: string },
+  order: { totalCents: number; currency: Currency },
+): boolean {
+  return money.amountCents === order.totalCents && money.currency === order.currency;
+}

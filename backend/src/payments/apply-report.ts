@@ -1,4 +1,5 @@
 import { findMove } from '@jabita/core/order-moves';
+import { paysInFull } from '@jabita/core/pricing';
 import type { PaymentReport } from '../gateway/payment-gateway';
 import { found } from '../http/api-error';
 import { moveOrder } from '../orders/move-order';
@@ -41,9 +42,7 @@ async function takeMoney(
 ): Promise<void> {
   const { amountCents, currency } = report;
   const paysOrder =
-    findMove(order.status, 'paid', 'gateway') !== undefined &&
-    amountCents === order.totalCents &&
-    currency === order.currency;
+    findMove(order.status, 'paid', 'gateway') !== undefined && paysInFull(report, order);
 
   const received = { ...outcomeOf(tx, order, report), amountCents, currency, paysOrder };
   await tx.payments.update(attempt.id, received);

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { paysInFull } from '@jabita/core/pricing';
 import { fold } from '@jabita/core/text';
 import type { OrderSummary } from '../store/orders';
 import { LINE_KEY_PREFIX } from '../store/payments';
@@ -10,13 +11,6 @@ import type { Deposit } from './read-deposit';
 export interface IdentifiedDeposit extends Omit<Deposit, 'orderNumbers'> {
   key: string;
   order: OrderSummary | undefined;
-}
-
-export function paysInFull(
-  money: Pick<Deposit, 'amountCents' | 'currency'>,
-  order: OrderSummary,
-): boolean {
-  return money.amountCents === order.totalCents && money.currency === order.currency;
 }
 
 /** Leaves out what differs between exports: the row, the columns' order, how the date is spelt. */

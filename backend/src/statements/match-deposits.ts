@@ -1,7 +1,8 @@
 import type { StatementLine } from '@jabita/core/api/statements';
+import { paysInFull } from '@jabita/core/pricing';
 import type { Parts } from '../parts';
 import type { PaymentRow } from '../store/payments';
-import { identifyDeposits, paysInFull, type IdentifiedDeposit } from './identify-deposits';
+import { identifyDeposits, type IdentifiedDeposit } from './identify-deposits';
 import type { Deposit } from './read-deposit';
 import { recordedTransfers } from './recorded-transfers';
 

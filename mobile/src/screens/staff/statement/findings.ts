@@ -1,6 +1,7 @@
 import type { Order } from '@jabita/core/api/orders';
 import type { StatementLine } from '@jabita/core/api/statements';
 import { usesGateway } from '@jabita/core/payment-methods';
+import { paysInFull } from '@jabita/core/pricing';
 
 type Doubt =
   | 'unknown'
@@ -33,16 +34,12 @@ export function doubtAbout(line: StatementLine): Doubt {
   return line.amountCents === totalCents ? 'doubled' : 'extra';
 }
 
-function isTotalOf(line: StatementLine, order: Order): boolean {
-  return order.totalCents === line.amountCents && order.currency === line.currency;
-}
-
 export function canPay(line: StatementLine, order: Order): boolean {
-  return order.status === 'awaiting_transfer' && isTotalOf(line, order);
+  return order.status === 'awaiting_transfer' && paysInFull(line, order);
 }
 
 /** An order that was confirmed by hand keeps no trace of a line that did not name it. */
 export function mayHavePaid(line: StatementLine, order: Order): boolean {
   const wasPaid = order.expectedBy !== null;
-  return wasPaid && !usesGateway(order.paymentMethod) && isTotalOf(line, order);
+  return wasPaid && !usesGateway(order.paymentMethod) && paysInFull(line, order);
 }
