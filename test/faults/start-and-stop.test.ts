@@ -3,8 +3,9 @@ import { connect } from 'node:net';
 import { DEV_MARK_TABLE } from '@jabita/backend/postgres/dev-mark';
 import { upload, workbook } from '@jabita/backend/tables/test/files';
 import { succeeded } from '@jabita/backend/test/client';
+import { freePort } from '@jabita/dev/addresses';
 import { expect, test } from 'vitest';
-import { freePort, HOST, runToEnd, SERVER } from '../shop/processes';
+import { HOST, runToEnd, SERVER } from '../shop/processes';
 import { prepareShop, startShop } from '../shop/shop';
 import { during, runningJobs } from './fixtures';
 
@@ -17,7 +18,7 @@ async function refusalToStart(variables) {
 
 test('a server that cannot start says why, with no stack trace and no password', async (context) => {
   const { variables, services, sql } = await during(context, prepareShop());
-  const nowhere = `postgres://shop:hunter2@${HOST}:${await freePort()}/shop`;
+  const nowhere = `postgres://shop:hunter2@${HOST}:${await freePort(HOST)}/shop`;
   const takenPort = new URL(services.gateway.url).port;
 
   expect(await refusalToStart({ ...variables, SECRET_KEY: 'short', MAIL_FROM: '' })).toMatch(

@@ -1,6 +1,4 @@
 import { execFile, type ProcessEnvOptions } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 
 type Command = [file: string, ...args: string[]];
@@ -22,14 +20,6 @@ export function optionsFor(variables?: object, cwd = ROOT): ProcessEnvOptions {
     cwd,
     env: { PATH, HOME, USER, PGPASSWORD, npm_config_update_notifier: 'false', ...variables },
   };
-}
-
-export async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, HOST);
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
 }
 
 /** Resolves also when the command fails. */

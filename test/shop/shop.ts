@@ -1,12 +1,13 @@
 import assert from 'node:assert';
 import { createDatabase, query } from '@jabita/backend/test/databases';
+import { freePort } from '@jabita/dev/addresses';
 import { LOGINS } from '@jabita/dev/logins';
 import { openTogether } from '@jabita/dev/open-together';
 import { startServices } from '@jabita/dev/services';
 import { signInOverHttp } from '@jabita/dev/sign-in';
 import { openCounter } from './counter';
 import { startDatabaseLink } from './database-link';
-import { ADMIN, freePort, HOST, runToEnd } from './processes';
+import { ADMIN, HOST, runToEnd } from './processes';
 import { spawnServer } from './spawn-server';
 
 export const SMALL_CATALOG = 'test/shop/small-catalog';
@@ -16,7 +17,7 @@ export function prepareShop(changes, template) {
   return openTogether(async (keep) => {
     const database = await createDatabase(template);
     keep({ close: database.drop });
-    const port = await freePort();
+    const port = await freePort(HOST);
     const url = `http://${HOST}:${port}`;
     const ports = { smtp: 0, gateway: 0, console: 0 };
     const services = keep(await startServices({ host: HOST, ports, publicUrl: url }));
